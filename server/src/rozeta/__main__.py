@@ -1,0 +1,4 @@
+from rozeta.cli import app
+
+if __name__ == "__main__":
+    app(prog_name="rozeta")

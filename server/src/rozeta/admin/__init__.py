@@ -1,0 +1,1 @@
+"""The curia's web admin."""

@@ -1,0 +1,68 @@
+"""The FastAPI application factory."""
+
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from rozeta.admin.app import mount_admin
+from rozeta.core.database import SessionFactory, create_database_engine, create_session_factory
+from rozeta.core.dependencies import AppContext
+from rozeta.core.error_handlers import add_error_handlers
+from rozeta.core.response_cache import ResponseCache
+from rozeta.core.schemas import ErrorResponse
+from rozeta.core.storage import MEDIA_URL_PREFIX, MediaStorage, PublicMediaFiles
+from rozeta.registry import ROUTERS
+from rozeta.settings import Settings, load_settings
+
+MAX_BODY_BYTES = 256 * 1024
+
+
+def get_operation_id(route: APIRoute) -> str:
+    """Name the generated client's function after the route function."""
+    return to_camel(route.name)
+
+
+def create_api() -> FastAPI:
+    """Create the routes without their collaborators, which suffices for the OpenAPI export."""
+    app = FastAPI(
+        title="Rozeta",
+        version=version("rozeta"),
+        generate_unique_id_function=get_operation_id,
+        responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
+        # Both documentation pages load their scripts from other hosts.
+        docs_url=None,
+        redoc_url=None,
+    )
+    add_error_handlers(app)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(
+    settings: Settings,
+    *,
+    session_factory: SessionFactory,
+    response_cache: ResponseCache | None = None,
+) -> FastAPI:
+    context = AppContext(
+        settings=settings,
+        session_factory=session_factory,
+        storage=MediaStorage(settings.media_directory),
+        response_cache=response_cache or ResponseCache(session_factory),
+    )
+    app = create_api()
+    app.state.context = context
+    app.mount(MEDIA_URL_PREFIX, PublicMediaFiles(directory=context.storage.public.directory))
+    mount_admin(app, context)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    settings = load_settings(Settings)
+    engine = create_database_engine(settings.database_url)
+    return create_app(settings, session_factory=create_session_factory(engine))

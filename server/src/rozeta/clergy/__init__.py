@@ -1,0 +1,1 @@
+"""Bishops and priests."""

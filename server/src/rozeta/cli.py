@@ -1,0 +1,88 @@
+"""The `rozeta` command."""
+
+import json
+from pathlib import Path
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from rozeta.accounts.commands import commands as account_commands
+from rozeta.app import create_api
+from rozeta.core.command_line import begin_command_session
+from rozeta.core.errors import DomainError
+from rozeta.guides.commands import commands as content_commands
+from rozeta.imports.importer import run_import
+from rozeta.migrations.runner import migrate_database
+from rozeta.registry import IMPORTERS
+from rozeta.settings import Settings, load_settings
+
+app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.add_typer(account_commands)
+app.add_typer(content_commands)
+
+
+@app.command("migrate")
+def run_migrations() -> None:
+    """Create or upgrade the schema, and load the national calendar."""
+    with begin_command_session() as session:
+        migrate_database(session)
+    typer.echo("The database is up to date.")
+
+
+@app.command("import")
+def import_file(
+    kind: Annotated[str, typer.Argument(help=", ".join(IMPORTERS))],
+    file: Annotated[Path, typer.Argument(exists=True, dir_okay=False, help="CSV or XLSX")],
+    dry_run: Annotated[bool, typer.Option("--dry-run", help="Report, and store nothing.")] = False,
+    skip_invalid: Annotated[
+        bool, typer.Option("--skip-invalid", help="Apply the valid rows despite errors.")
+    ] = False,
+) -> None:
+    """Import a table. Exits with 1 when errors prevent the import."""
+    if kind not in IMPORTERS:
+        raise typer.BadParameter(f"KIND {kind!r} is not one of: {', '.join(IMPORTERS)}.")
+    try:
+        with begin_command_session() as session:
+            report = run_import(
+                session,
+                importer=IMPORTERS[kind],
+                content=file.read_bytes(),
+                dry_run=dry_run,
+                skip_invalid=skip_invalid,
+            )
+    except DomainError as error:
+        raise SystemExit(f"error: {error.message}") from None
+    typer.echo("\n".join(report.format_lines()))
+    if report.is_refused(skip_invalid=skip_invalid):
+        raise typer.Exit(1)
+
+
+@app.command("serve")
+def serve_api(
+    host: str = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=1, max=65535)] = 8000,
+    workers: Annotated[int, typer.Option(min=1)] = 1,
+) -> None:
+    """Serve the API and the admin."""
+    # Invalid settings stop the command here, not each worker process in a restart loop.
+    load_settings(Settings)
+    uvicorn.run(
+        "rozeta.app:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        # An access log would link client addresses to the pages that they read.
+        access_log=False,
+        # Clients send nothing on /live, and compression state costs memory per socket.
+        ws_max_size=1024,
+        ws_per_message_deflate=False,
+    )
+
+
+@app.command("export-openapi")
+def export_openapi(file: Path) -> None:
+    """Write the OpenAPI document to FILE."""
+    document = json.dumps(create_api().openapi(), ensure_ascii=False, indent=2)
+    file.write_text(document + "\n", encoding="utf-8")

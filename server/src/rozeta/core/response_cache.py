@@ -1,0 +1,107 @@
+"""A bounded in-process cache of serialized responses, invalidated by the content revisions."""
+
+import asyncio
+import gzip
+import hashlib
+import math
+import time
+from collections.abc import Callable, Coroutine, Hashable
+from dataclasses import dataclass
+from typing import Generic, Self, TypeVar
+
+from cachetools import LRUCache
+
+from rozeta.core.database import SessionFactory
+from rozeta.core.revisions import Revisions, read_revisions
+
+DEFAULT_MAX_BYTES = 48 * 1024 * 1024
+# Covers the key and the Python objects of an entry, so that tiny bodies are bounded too.
+ENTRY_OVERHEAD_BYTES = 2048
+
+ResultT = TypeVar("ResultT")
+
+
+@dataclass(frozen=True, slots=True)
+class CacheEntry:
+    gzipped_body: bytes
+    etag: str
+
+    @classmethod
+    def from_body(cls, body: bytes) -> Self:
+        digest = hashlib.blake2b(body, digest_size=12).hexdigest()
+        return cls(gzip.compress(body, compresslevel=6, mtime=0), f'W/"{digest}"')
+
+    def get_size(self) -> int:
+        return len(self.gzipped_body) + ENTRY_OVERHEAD_BYTES
+
+
+class SingleFlight(Generic[ResultT]):
+    """Shares one running task between the concurrent callers of one key."""
+
+    def __init__(self) -> None:
+        self._tasks: dict[Hashable, asyncio.Task[ResultT]] = {}
+
+    async def run_once(
+        self, key: Hashable, load: Callable[[], Coroutine[None, None, ResultT]]
+    ) -> ResultT:
+        if key not in self._tasks:
+            self._tasks[key] = asyncio.create_task(load())
+            self._tasks[key].add_done_callback(lambda _: self._tasks.pop(key))
+        # The shield keeps one disconnecting client from cancelling the task for the others.
+        return await asyncio.shield(self._tasks[key])
+
+
+class ResponseCache:
+    def __init__(
+        self,
+        session_factory: SessionFactory,
+        *,
+        max_bytes: int = DEFAULT_MAX_BYTES,
+        poll_interval_seconds: float = 1.0,
+    ) -> None:
+        """A `max_bytes` of 0 disables the cache."""
+        self.is_enabled = max_bytes > 0
+        self._session_factory = session_factory
+        self._poll_interval_seconds = poll_interval_seconds
+        self._entries: LRUCache[Hashable, CacheEntry] = LRUCache(max_bytes, CacheEntry.get_size)
+        self._entry_loads = SingleFlight[CacheEntry]()
+        self._revision_polls = SingleFlight[None]()
+        self._revisions: Revisions = {}
+        self._polled_at = -math.inf
+        self._generation = 0
+
+    async def get_revisions(self) -> Revisions:
+        """Return the content revisions, reread at most once per poll interval."""
+        if time.monotonic() - self._polled_at >= self._poll_interval_seconds:
+            await self._revision_polls.run_once(None, self._poll_revisions)
+        return self._revisions
+
+    async def get_entry(
+        self, key: Hashable, load_body: Callable[[], Coroutine[None, None, bytes]]
+    ) -> CacheEntry:
+        await self.get_revisions()
+        # With the generation in the key, a load that overlaps an edit is never served afterwards.
+        versioned_key = (self._generation, key)
+        if cached_entry := self._entries.get(versioned_key):
+            return cached_entry
+
+        async def load_entry() -> CacheEntry:
+            entry = await asyncio.to_thread(CacheEntry.from_body, await load_body())
+            if entry.get_size() <= self._entries.maxsize:
+                self._entries[versioned_key] = entry
+            return entry
+
+        return await self._entry_loads.run_once(versioned_key, load_entry)
+
+    async def _poll_revisions(self) -> None:
+        started_at = time.monotonic()
+        revisions = await asyncio.to_thread(self._read_revisions)
+        self._polled_at = started_at
+        if revisions != self._revisions:
+            self._revisions = revisions
+            self._generation += 1
+            self._entries.clear()
+
+    def _read_revisions(self) -> Revisions:
+        with self._session_factory() as session:
+            return read_revisions(session)

@@ -1,0 +1,3 @@
+from rozeta.imports.importer import AnyImporter
+
+IMPORTERS: tuple[AnyImporter, ...] = ()

@@ -1,0 +1,1 @@
+"""The diocese's name and contact details."""

@@ -1,0 +1,1 @@
+"""Diocesan events."""

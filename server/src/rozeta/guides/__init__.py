@@ -1,0 +1,1 @@
+"""Sacrament guides, the examination of conscience and Bible explanations."""

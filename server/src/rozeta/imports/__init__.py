@@ -1,0 +1,1 @@
+"""Table parsing and the import report, shared by all importers."""

@@ -1,0 +1,1 @@
+"""The Polish liturgical calendar."""

@@ -1,0 +1,1 @@
+"""Liturgical days with their readings, saints, prayers and reflections."""

@@ -1,0 +1,118 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "content_revisions",
+        sa.Column(
+            "resource",
+            sa.Enum(
+                "announcements",
+                "articles",
+                "clergy",
+                "diocese",
+                "events",
+                "explanations",
+                "guides",
+                "intentions",
+                "liturgy",
+                "parishes",
+                "streams",
+                name="publicresource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("resource", name=op.f("pk_content_revisions")),
+    )
+    op.create_table(
+        "fixed_celebrations",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("month", sa.Integer(), nullable=False),
+        sa.Column("day", sa.Integer(), nullable=False),
+        sa.Column(
+            "rank",
+            sa.Enum(
+                "solemnity",
+                "feast",
+                "memorial",
+                "optional",
+                "weekday",
+                name="rank",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "color",
+            sa.Enum(
+                "white",
+                "red",
+                "green",
+                "violet",
+                "rose",
+                "black",
+                "gold",
+                name="liturgicalcolor",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("precedence", sa.Integer(), nullable=False),
+        sa.Column("is_obligation", sa.Boolean(), nullable=False),
+        sa.Column("has_proper_readings", sa.Boolean(), nullable=False),
+        sa.Column("valid_from_year", sa.Integer(), nullable=True),
+        sa.Column("is_national", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("rank <> 'weekday'", name=op.f("ck_fixed_celebrations_valid_rank")),
+        sa.CheckConstraint(
+            "make_date(2000, month, day) IS NOT NULL", name=op.f("ck_fixed_celebrations_valid_date")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fixed_celebrations")),
+    )
+    op.create_table(
+        "calendar_overrides",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("celebration_id", sa.Text(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column(
+            "rank",
+            sa.Enum(
+                "solemnity",
+                "feast",
+                "memorial",
+                "optional",
+                "weekday",
+                name="rank",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.CheckConstraint("rank <> 'weekday'", name=op.f("ck_calendar_overrides_valid_rank")),
+        sa.CheckConstraint(
+            "extract(year FROM date) = year", name=op.f("ck_calendar_overrides_date_in_year")
+        ),
+        sa.ForeignKeyConstraint(
+            ["celebration_id"],
+            ["fixed_celebrations.id"],
+            name=op.f("fk_calendar_overrides_celebration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_overrides")),
+        sa.UniqueConstraint(
+            "celebration_id", "year", name=op.f("uq_calendar_overrides_celebration_id_year")
+        ),
+    )

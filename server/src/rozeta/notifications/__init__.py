@@ -1,0 +1,1 @@
+"""Push subscriptions, push delivery and live updates."""

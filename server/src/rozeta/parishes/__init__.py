@@ -1,0 +1,1 @@
+"""Parishes, Mass schedules, intentions, announcements and streams."""

@@ -1,0 +1,1 @@
+"""Celery worker that delivers the outbox."""
