@@ -1,0 +1,5 @@
+import type { MapViewProps } from '@/services/device/MapView';
+
+export function BrowserMapView(_props: MapViewProps) {
+  return null;
+}

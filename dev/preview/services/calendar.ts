@@ -1,0 +1,3 @@
+import type { CalendarService } from '@/services/device/calendar';
+
+export const browserCalendarService: CalendarService = {};

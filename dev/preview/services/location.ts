@@ -1,0 +1,3 @@
+import type { LocationService } from '@/services/device/location';
+
+export const browserLocationService: LocationService = {};

@@ -1,0 +1,3 @@
+import type { NotificationService } from '@/services/device/notifications';
+
+export const browserNotificationService: NotificationService = {};

@@ -1,0 +1,3 @@
+import { capturePath } from '../support/screenshots';
+
+capturePath('more', '/more');

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles, radius, sizes, spacing } from '@/theme';
+
+import { AppPressable } from '../buttons/AppPressable';
+import { Icon, type IconName } from '../icons/Icon';
+import { AppText } from '../text/AppText';
+
+interface ChoiceChipProps {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  icon?: IconName;
+  role?: 'radio' | 'checkbox' | 'button';
+  'aria-label'?: string;
+}
+
+export function ChoiceChip({
+  label,
+  isSelected = false,
+  icon,
+  role = 'radio',
+  ...pressableProps
+}: ChoiceChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'textPrimary';
+
+  return (
+    <AppPressable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      style={[styles.chip, isSelected && styles.selected]}
+      {...pressableProps}
+    >
+      {icon && <Icon name={icon} size={20} color={color} />}
+      <AppText variant="label" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+export function ChipGroup({ children }: { children: ReactNode }) {
+  return <View style={useStyles().group}>{children}</View>;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: {
+    minHeight: sizes.chip,
+    minWidth: sizes.chip,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.sheet,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../buttons/IconButton';
+import { Icon } from '../icons/Icon';
+import { TextField } from './TextField';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps) {
+  const { t } = useTranslation();
+
+  return (
+    <TextField
+      label={label}
+      isLabelHidden
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={100}
+      leading={<Icon name="magnifying-glass" color="textSecondary" />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            variant="plain"
+            icon="x"
+            label={t('common.clearSearch')}
+            onPress={() => onChange('')}
+          />
+        )
+      }
+    />
+  );
+}

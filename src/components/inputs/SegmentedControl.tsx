@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+
+import { createStyles, radius, sizes, spacing } from '@/theme';
+
+import { AppPressable } from '../buttons/AppPressable';
+import { AppText } from '../text/AppText';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+export interface ChoiceProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Up to three short options. They wrap onto further lines when the text is large. */
+export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  const styles = useStyles();
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <AppPressable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText
+              variant="label"
+              color={isSelected ? 'onPrimary' : 'textPrimary'}
+              align="center"
+            >
+              {option.label}
+            </AppText>
+          </AppPressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: radius.button,
+    backgroundColor: colors.surfaceMuted,
+  },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: sizes.minTouchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.md,
+  },
+  selected: { backgroundColor: colors.primary },
+}));

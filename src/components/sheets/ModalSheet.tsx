@@ -1,0 +1,139 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, radius, spacing } from '@/theme';
+
+import { IconButton } from '../buttons/IconButton';
+import { AppText } from '../text/AppText';
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface ModalSheetProps extends SheetProps {
+  title: string;
+  children: ReactNode;
+}
+
+// The library's own backdrop, background and handle announce themselves in English.
+function Backdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[props.style, styles.backdropFrame]}>
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        accessibilityRole="none"
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        style={[props.style, styles.backdrop]}
+      />
+    </View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+export function ModalSheet({ title, isOpen, onClose, children }: ModalSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isOpen) {
+      // Dismissing a sheet that the user already swiped away would block its next `present()`.
+      if (isPresentedRef.current) sheetRef.current?.dismiss();
+      return;
+    }
+    Keyboard.dismiss();
+    isPresentedRef.current = true;
+    sheetRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  const handleDismiss = () => {
+    isPresentedRef.current = false;
+    onClose();
+  };
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      onDismiss={handleDismiss}
+      topInset={insets.top}
+      maxDynamicContentSize={height - insets.top - spacing.xl}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="headline" maxScale={1.2} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton variant="muted" icon="x" label={t('common.close')} onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  backdropFrame: { pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.sheet,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: spacing.sm,
+    borderRadius: radius.full,
+    backgroundColor: colors.borderStrong,
+  },
+  content: { gap: spacing.cardGap, paddingHorizontal: spacing.screenPadding },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,93 @@
+import { useQuery } from '@tanstack/react-query';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { AppText, QueryList } from '@/components';
+import { sendRequest } from '@/services/api/client';
+import { createPublicQuery } from '@/services/api/publicQuery';
+import { apiMock, createList } from '@test/apiMock';
+import { renderScreen } from '@test/renderScreen';
+
+function TownList() {
+  const query = useQuery(
+    createPublicQuery(['towns'], (options) => sendRequest({ url: '/towns' }, options)),
+  );
+  return (
+    <QueryList
+      query={query}
+      items={query.data?.items}
+      getKey={(town) => town}
+      renderItem={(town) => <AppText>{town}</AppText>}
+      empty={{ title: 'No towns' }}
+    />
+  );
+}
+
+async function createServicesWithCachedList() {
+  apiMock.onGet('/towns').reply(200, createList(['Narol']), { etag: '"1"' });
+  const { services, unmount } = await renderScreen(TownList);
+  await waitFor(() => expect(services.files.contents.size).toBe(1));
+  await unmount();
+  apiMock.reset();
+  return services;
+}
+
+test('shows a skeleton while loading', async () => {
+  apiMock.onGet('/towns').reply(() => new Promise(() => {}));
+  await renderScreen(TownList);
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
+test('shows the empty state for an empty list', async () => {
+  apiMock.onGet('/towns').reply(200, createList([]));
+  await renderScreen(TownList);
+
+  expect(await screen.findByText('No towns')).toBeOnTheScreen();
+});
+
+test('Retry loads the list after a timeout', async () => {
+  apiMock
+    .onGet('/towns')
+    .timeoutOnce()
+    .onGet('/towns')
+    .reply(200, createList(['Narol']));
+  await renderScreen(TownList);
+  await screen.findByText('No connection');
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Narol')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a 500', 500, {}],
+  ["a captive portal's page", 200, '<html>Log in</html>'],
+])('keeps the cached list with its stamp after %s', async (_, status, body) => {
+  const services = await createServicesWithCachedList();
+  apiMock.onGet('/towns').reply(status, body);
+
+  await renderScreen(TownList, { services });
+
+  expect(await screen.findByText(/^Last updated:/)).toBeOnTheScreen();
+  expect(screen.getByText('Narol')).toBeOnTheScreen();
+});
+
+test('revalidates a cached list with its ETag', async () => {
+  const services = await createServicesWithCachedList();
+  apiMock.onGet('/towns').reply(304);
+
+  await renderScreen(TownList, { services });
+
+  await waitFor(() => expect(apiMock.history.get[0]?.headers['If-None-Match']).toBe('"1"'));
+  expect(await screen.findByText('Narol')).toBeOnTheScreen();
+});
+
+test('ignores a corrupt cache file', async () => {
+  const services = await createServicesWithCachedList();
+  for (const path of services.files.contents.keys()) services.files.contents.set(path, '{"sta');
+  apiMock.onGet('/towns').reply(200, createList(['Susiec']));
+
+  await renderScreen(TownList, { services });
+
+  expect(await screen.findByText('Susiec')).toBeOnTheScreen();
+});

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { useBottomInset } from '../layout/useBottomInset';
+import { useRefreshControl } from '../layout/useRefreshControl';
+import { CachedBanner } from './CachedBanner';
+import { useQueryContent, type QueryStateProps } from './QueryView';
+import { ListSkeleton } from './Skeleton';
+import { StateView, type StateViewProps } from './StateView';
+
+interface QueryListProps<Item> extends QueryStateProps<unknown> {
+  items: readonly Item[] | undefined;
+  getKey: (item: Item) => string | number;
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** Separates the recycling pools of a list with several row layouts. */
+  getItemType?: (item: Item, index: number) => string;
+  empty: StateViewProps;
+  /** Scrolls with the list, and stays mounted in every state. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  onEndReached?: () => void;
+}
+
+/** A virtualized list with pull-to-refresh and the loading, empty, error and cached states. */
+export function QueryList<Item>({
+  items,
+  getKey,
+  renderItem,
+  getItemType,
+  empty,
+  header,
+  footer,
+  onEndReached,
+  query,
+  skeleton = <ListSkeleton />,
+  requiresConnection,
+}: QueryListProps<Item>) {
+  const { data, fallback } = useQueryContent({ query, skeleton, requiresConnection });
+  const refreshControl = useRefreshControl(query.refetch);
+  const paddingBottom = useBottomInset() + spacing.xs;
+  const hasData = data !== undefined;
+
+  return (
+    <FlashList
+      data={hasData ? items : []}
+      keyExtractor={(item) => String(getKey(item))}
+      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+      getItemType={getItemType}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {hasData && <CachedBanner query={query} />}
+          {header}
+          {/* The parent's gap then also follows the last visible child. */}
+          <View />
+        </View>
+      }
+      ListEmptyComponent={<>{fallback ?? <StateView {...empty} />}</>}
+      ListFooterComponent={<>{hasData && footer}</>}
+      onEndReached={onEndReached}
+      refreshControl={refreshControl}
+      // Filtering must not scroll the list to follow a row that was visible before.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={{ paddingHorizontal: spacing.screenPadding, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.cardGap, paddingTop: spacing.xs },
+  item: { paddingBottom: spacing.cardGap },
+});

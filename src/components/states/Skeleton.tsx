@@ -1,0 +1,99 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { durations, radius, sizes, spacing, useTheme } from '@/theme';
+
+import { SurfaceCard } from '../layout/SurfaceCard';
+
+interface SkeletonBlockProps {
+  width?: DimensionValue;
+  height?: number;
+}
+
+export function SkeletonBlock({ width = '100%', height = 16 }: SkeletonBlockProps) {
+  const { colors } = useTheme();
+  const offsetPercent = useSharedValue(-100);
+  // Reanimated skips the animation when the phone asks for reduced motion.
+  useEffect(
+    () => offsetPercent.set(withRepeat(withTiming(100, { duration: durations.shimmer }), -1)),
+    [offsetPercent],
+  );
+  const shimmerStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${offsetPercent.get()}%` }],
+  }));
+
+  return (
+    <View style={[styles.block, { width, height, backgroundColor: colors.skeleton }]}>
+      <Animated.View style={[styles.fill, shimmerStyle]}>
+        <LinearGradient
+          colors={[colors.skeleton, colors.skeletonHighlight, colors.skeleton]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={styles.fill}
+        />
+      </Animated.View>
+    </View>
+  );
+}
+
+/** Announces its blocks to a screen reader as one loading indicator. */
+export function SkeletonGroup({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.group}>
+      {children}
+    </View>
+  );
+}
+
+export function ListSkeleton({
+  rowCount = 5,
+  thumbnailSize = sizes.thumbnail,
+}: {
+  rowCount?: number;
+  thumbnailSize?: number;
+}) {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <SurfaceCard key={index} style={styles.row}>
+          <SkeletonBlock width={thumbnailSize} height={thumbnailSize} />
+          <View style={styles.lines}>
+            <SkeletonBlock width="40%" height={12} />
+            <SkeletonBlock width="92%" />
+            <SkeletonBlock width="62%" />
+          </View>
+        </SurfaceCard>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+export function TextSkeleton({ lineCount = 12 }: { lineCount?: number }) {
+  return (
+    <SurfaceCard>
+      <SkeletonGroup>
+        <SkeletonBlock width="45%" height={12} />
+        {Array.from({ length: lineCount }, (_, index) => (
+          <SkeletonBlock key={index} width={`${100 - ((index * 17) % 30)}%`} />
+        ))}
+      </SkeletonGroup>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { overflow: 'hidden', borderRadius: radius.md },
+  fill: { flex: 1 },
+  group: { gap: spacing.cardGap },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
+  lines: { flex: 1, gap: spacing.sm },
+});

@@ -1,0 +1,62 @@
+import { Text, type TextProps } from 'react-native';
+
+import { useSettingsStore } from '@/services/settings/settingsStore';
+import { typography, useTheme, type ColorName, type TextVariant } from '@/theme';
+import { insertNonBreakingSpaces } from '@/utils/text';
+
+// Like both platforms' own type ramps, large styles grow less than body text does.
+const MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  timer: 1.3,
+  display: 1.25,
+  heroTitle: 1.3,
+  headline: 1.4,
+  title: 1.6,
+  cardTitle: 1.8,
+};
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Scripture and prayers: also applies the user's reading size. */
+  isReading?: boolean;
+  /** Caps scaling, for text inside a shape of fixed size. */
+  maxScale?: number;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  isReading = false,
+  maxScale = MAX_SCALES[variant],
+  style,
+  children,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  const requestedScale = useSettingsStore(
+    ({ textScale, readingScale }) => textScale * (isReading ? readingScale : 1),
+  );
+  const scale = Math.min(requestedScale, maxScale ?? Infinity);
+  const font = typography[variant];
+
+  return (
+    <Text
+      maxFontSizeMultiplier={maxScale === undefined ? undefined : maxScale / scale}
+      style={[
+        font,
+        {
+          fontSize: font.fontSize * scale,
+          lineHeight: font.lineHeight * scale,
+          color: colors[color],
+          textAlign: align,
+        },
+        style,
+      ]}
+      {...textProps}
+    >
+      {typeof children === 'string' ? insertNonBreakingSpaces(children) : children}
+    </Text>
+  );
+}

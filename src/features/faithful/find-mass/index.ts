@@ -1,0 +1,1 @@
+export { FindMassScreen } from './screens/FindMassScreen';

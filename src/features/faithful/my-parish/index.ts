@@ -1,0 +1,1 @@
+export { MyParishScreen } from './screens/MyParishScreen';

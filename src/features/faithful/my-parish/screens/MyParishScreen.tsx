@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen, TabHeader } from '@/components';
+
+export function MyParishScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.myParish')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen, TabHeader } from '@/components';
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.today')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+/** Runs the hooks that outlive any one screen. */
+export function BackgroundTasks() {
+  return null;
+}

@@ -1,0 +1,5 @@
+export type MapViewProps = Record<string, never>;
+
+export function NativeMapView(_props: MapViewProps) {
+  return null;
+}

@@ -1,0 +1,66 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+
+export interface AudioTrack {
+  uri: string;
+  title: string;
+  subtitle: string;
+}
+
+export interface PlaybackStatus {
+  isPlaying: boolean;
+  isLoading: boolean;
+  hasFailed: boolean;
+  positionSeconds: number;
+  durationSeconds: number;
+}
+
+export interface AudioPlayer {
+  play(): void;
+  pause(): void;
+  seekTo(seconds: number): void;
+  setRate(rate: number): void;
+  release(): void;
+}
+
+export interface AudioService {
+  createPlayer(track: AudioTrack, onStatus: (status: PlaybackStatus) => void): Promise<AudioPlayer>;
+}
+
+export const audioService: AudioService = {
+  async createPlayer(track, onStatus) {
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'doNotMix',
+    });
+    const player = createAudioPlayer({ uri: track.uri });
+    const subscription = player.addListener('playbackStatusUpdate', (status) => {
+      if (status.didJustFinish) {
+        player.pause();
+        void player.seekTo(0);
+      }
+      onStatus({
+        isPlaying: status.playing,
+        isLoading: !status.isLoaded || status.isBuffering,
+        hasFailed: Boolean(status.error),
+        positionSeconds: status.currentTime,
+        durationSeconds: status.duration || 0,
+      });
+    });
+    // Without lock-screen controls, Android stops background playback after about 3 minutes.
+    player.setActiveForLockScreen(true, { title: track.title, artist: track.subtitle });
+
+    return {
+      play: () => player.play(),
+      pause: () => player.pause(),
+      seekTo: (seconds) => void player.seekTo(seconds),
+      setRate: (rate) => player.setPlaybackRate(rate, 'high'),
+      release() {
+        subscription.remove();
+        player.pause();
+        player.clearLockScreenControls();
+        player.remove();
+      },
+    };
+  },
+};

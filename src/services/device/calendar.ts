@@ -1,0 +1,3 @@
+export type CalendarService = Record<string, never>;
+
+export const calendarService: CalendarService = {};

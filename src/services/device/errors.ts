@@ -1,0 +1,5 @@
+export class StorageFullError extends Error {
+  constructor(path: string) {
+    super(`No free disk space to write "${path}".`);
+  }
+}

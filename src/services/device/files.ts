@@ -1,0 +1,110 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { REQUEST_TIMEOUT_MS } from '@/services/api/client';
+
+import { StorageFullError } from './errors';
+
+const PARTIAL_SUFFIX = '.partial';
+const MIN_FREE_BYTES = 10_000_000;
+
+export interface StoredFile {
+  path: string;
+  size: number;
+  modifiedAt: number;
+}
+
+export interface DownloadOptions {
+  headers?: Record<string, string>;
+  signal?: AbortSignal;
+}
+
+/** Paths are relative to the app's document directory. Writes and downloads are atomic. */
+export interface FileService {
+  readText(path: string): Promise<string | null>;
+  writeText(path: string, text: string): Promise<void>;
+  /** Rejects when no byte arrives for 10 s. */
+  downloadFile(url: string, path: string, options?: DownloadOptions): Promise<void>;
+  /** Returns a URI for a player or the share sheet, or null when the file is missing. */
+  getUri(path: string): Promise<string | null>;
+  listFiles(directory: string): Promise<StoredFile[]>;
+  deleteFile(path: string): Promise<void>;
+  deleteDirectory(directory: string): Promise<void>;
+}
+
+let writeCount = 0;
+
+async function writeAtomically(
+  path: string,
+  write: (file: File) => Promise<unknown>,
+): Promise<void> {
+  const target = new File(Paths.document, path);
+  writeCount += 1;
+  // The system clears the cache directory, so a file left by a killed app does not accumulate.
+  const partial = new File(Paths.cache, `${writeCount}${PARTIAL_SUFFIX}`);
+  try {
+    target.parentDirectory.create({ intermediates: true, idempotent: true });
+    await write(partial);
+    await partial.move(target, { overwrite: true });
+  } catch (error) {
+    const isStorageFull = Paths.availableDiskSpace < MIN_FREE_BYTES;
+    if (partial.exists) partial.delete();
+    throw isStorageFull ? new StorageFullError(path) : error;
+  }
+}
+
+async function downloadWithStallTimeout(
+  url: string,
+  file: File,
+  options: DownloadOptions,
+): Promise<void> {
+  const controller = new AbortController();
+  const abortDownload = () => controller.abort();
+  let stallTimer = setTimeout(abortDownload, REQUEST_TIMEOUT_MS);
+  options.signal?.addEventListener('abort', abortDownload);
+  try {
+    await File.downloadFileAsync(url, file, {
+      headers: options.headers,
+      idempotent: true,
+      signal: controller.signal,
+      onProgress: () => {
+        clearTimeout(stallTimer);
+        stallTimer = setTimeout(abortDownload, REQUEST_TIMEOUT_MS);
+      },
+    });
+  } finally {
+    clearTimeout(stallTimer);
+    options.signal?.removeEventListener('abort', abortDownload);
+  }
+}
+
+function findFile(path: string): File | null {
+  const file = new File(Paths.document, path);
+  return file.exists ? file : null;
+}
+
+export const fileService: FileService = {
+  readText: async (path) => findFile(path)?.text() ?? null,
+  writeText: (path, text) => writeAtomically(path, (file) => file.write(text)),
+  downloadFile: (url, path, options = {}) =>
+    writeAtomically(path, (file) => downloadWithStallTimeout(url, file, options)),
+  getUri: async (path) => findFile(path)?.uri ?? null,
+  deleteFile: async (path) => findFile(path)?.delete(),
+
+  async listFiles(path) {
+    const directory = new Directory(Paths.document, path);
+    if (!directory.exists) return [];
+    return directory
+      .list()
+      .filter((entry) => entry instanceof File)
+      .map((file) => ({
+        path: `${path}/${file.name}`,
+        size: file.size,
+        modifiedAt: file.lastModified ?? Date.now(),
+      }));
+  },
+
+  async deleteDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    if (directory.exists) directory.delete();
+  },
+};

@@ -1,0 +1,3 @@
+export type LocationService = Record<string, never>;
+
+export const locationService: LocationService = {};

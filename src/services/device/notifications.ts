@@ -1,0 +1,3 @@
+export type NotificationService = Record<string, never>;
+
+export const notificationService: NotificationService = {};

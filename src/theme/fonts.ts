@@ -1,0 +1,21 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
+import { Literata_400Regular_Italic } from '@expo-google-fonts/literata/400Regular_Italic';
+import { Literata_500Medium } from '@expo-google-fonts/literata/500Medium';
+import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
+import PhosphorFill from '@phosphor-icons/web/fill/Phosphor-Fill.ttf';
+import PhosphorRegular from '@phosphor-icons/web/regular/Phosphor.ttf';
+
+export const fonts = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Literata_400Regular,
+  Literata_400Regular_Italic,
+  Literata_500Medium,
+  Literata_600SemiBold,
+  PhosphorFill,
+  PhosphorRegular,
+};

@@ -1,0 +1,6 @@
+export { colors, gradients, type ColorName } from './colors';
+export { liturgicalColors, type LiturgicalColorName } from './liturgicalColors';
+export { durations, radius, sizes, spacing } from './metrics';
+export { motif, type PaletteName } from './motif';
+export { createStyles, ThemeContext, themes, useTheme, type Theme } from './themes';
+export { typography, type TextVariant } from './typography';

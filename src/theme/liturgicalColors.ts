@@ -1,0 +1,130 @@
+export const liturgicalColors = {
+  white: {
+    light: {
+      swatch: '#FFFFFF',
+      swatchBorder: '#827D70',
+      heroGradient: ['#FFFDF7', '#EADFC3'],
+      onHero: '#1A2845',
+      onHeroAccent: '#674B00',
+      statusBarStyle: 'dark',
+    },
+    dark: {
+      swatch: '#FFFFFF',
+      swatchBorder: '#FFFFFF',
+      heroGradient: ['#22293A', '#4E5260'],
+      onHero: '#FFFFFF',
+      onHeroAccent: '#FBE59A',
+      statusBarStyle: 'light',
+    },
+  },
+  red: {
+    light: {
+      swatch: '#C62F35',
+      swatchBorder: '#C62F35',
+      heroGradient: ['#470F1B', '#962630'],
+      onHero: '#FFFFFF',
+      onHeroAccent: '#FBE59A',
+      statusBarStyle: 'light',
+    },
+    dark: {
+      swatch: '#F0696C',
+      swatchBorder: '#F0696C',
+      heroGradient: ['#2C0B15', '#751E28'],
+      onHero: '#FFFFFF',
+      onHeroAccent: '#FBE59A',
+      statusBarStyle: 'light',
+    },
+  },
+  green: {
+    light: {
+      swatch: '#2C8A57',
+      swatchBorder: '#2C8A57',
+      heroGradient: ['#0C2F2C', '#1C6546'],
+      onHero: '#FFFFFF',
+      onHeroAccent: '#FBE59A',
+      statusBarStyle: 'light',
+    },
+    dark: {
+      swatch: '#55C088',
+      swatchBorder: '#55C088',
+      heroGradient: ['#092020', '#164F39'],
+      onHero: '#FFFFFF',
+      onHeroAccent: '#FBE59A',
+      statusBarStyle: 'light',
+    },
+  },
+  violet: {
+    light: {
+      swatch: '#7446B0',
+      swatchBorder: '#7446B0',
+      heroGradient: ['#24174A', '#593692'],
+      onHero: '#FFFFFF',
+      onHeroAccent: '#FBE59A',
+      statusBarStyle: 'light',
+    },
+    dark: {
+      swatch: '#B48FEA',
+      swatchBorder: '#B48FEA',
+      heroGradient: ['#17103A', '#492B7E'],
+      onHero: '#FFFFFF',
+      onHeroAccent: '#FBE59A',
+      statusBarStyle: 'light',
+    },
+  },
+  rose: {
+    light: {
+      swatch: '#D4638F',
+      swatchBorder: '#D4638F',
+      heroGradient: ['#FBE4EA', '#EDB2C6'],
+      onHero: '#4A1630',
+      onHeroAccent: '#74234A',
+      statusBarStyle: 'dark',
+    },
+    dark: {
+      swatch: '#F5A3C1',
+      swatchBorder: '#F5A3C1',
+      heroGradient: ['#35152B', '#7E3556'],
+      onHero: '#FFFFFF',
+      onHeroAccent: '#FBE59A',
+      statusBarStyle: 'light',
+    },
+  },
+  black: {
+    light: {
+      swatch: '#1B1C21',
+      swatchBorder: '#1B1C21',
+      heroGradient: ['#101116', '#383B46'],
+      onHero: '#FFFFFF',
+      onHeroAccent: '#FBE59A',
+      statusBarStyle: 'light',
+    },
+    dark: {
+      swatch: '#000000',
+      swatchBorder: '#B3BBCD',
+      heroGradient: ['#07080B', '#292C35'],
+      onHero: '#FFFFFF',
+      onHeroAccent: '#FBE59A',
+      statusBarStyle: 'light',
+    },
+  },
+  gold: {
+    light: {
+      swatch: '#ECB613',
+      swatchBorder: '#8F6A00',
+      heroGradient: ['#FBE7A0', '#E9B62A'],
+      onHero: '#1A2845',
+      onHeroAccent: '#523A00',
+      statusBarStyle: 'dark',
+    },
+    dark: {
+      swatch: '#ECB613',
+      swatchBorder: '#ECB613',
+      heroGradient: ['#2A2008', '#654B0B'],
+      onHero: '#FFFFFF',
+      onHeroAccent: '#FBE59A',
+      statusBarStyle: 'light',
+    },
+  },
+} as const;
+
+export type LiturgicalColorName = keyof typeof liturgicalColors;

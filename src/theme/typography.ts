@@ -1,0 +1,49 @@
+import type { TextStyle } from 'react-native';
+
+export const typography = {
+  timer: {
+    fontFamily: 'Literata_500Medium',
+    fontSize: 56,
+    lineHeight: 64,
+    fontVariant: ['tabular-nums'],
+  },
+  display: {
+    fontFamily: 'Literata_600SemiBold',
+    fontSize: 32,
+    lineHeight: 40,
+    letterSpacing: -0.4,
+  },
+  heroTitle: {
+    fontFamily: 'Literata_600SemiBold',
+    fontSize: 30,
+    lineHeight: 36,
+    letterSpacing: -0.4,
+  },
+  headline: {
+    fontFamily: 'Literata_600SemiBold',
+    fontSize: 26,
+    lineHeight: 32,
+    letterSpacing: -0.3,
+  },
+  title: { fontFamily: 'Literata_600SemiBold', fontSize: 21, lineHeight: 28 },
+  cardTitle: { fontFamily: 'Literata_600SemiBold', fontSize: 18, lineHeight: 24 },
+  scripture: { fontFamily: 'Literata_400Regular', fontSize: 19, lineHeight: 30 },
+  quote: { fontFamily: 'Literata_400Regular_Italic', fontSize: 18, lineHeight: 26 },
+  body: { fontFamily: 'Inter_400Regular', fontSize: 17, lineHeight: 26 },
+  bodySmall: { fontFamily: 'Inter_400Regular', fontSize: 16, lineHeight: 22 },
+  label: { fontFamily: 'Inter_600SemiBold', fontSize: 16, lineHeight: 22 },
+  listLabel: { fontFamily: 'Inter_500Medium', fontSize: 17, lineHeight: 22 },
+  button: { fontFamily: 'Inter_600SemiBold', fontSize: 17, lineHeight: 22 },
+  caption: { fontFamily: 'Inter_500Medium', fontSize: 14, lineHeight: 18 },
+  badge: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 18 },
+  overline: {
+    fontFamily: 'Inter_600SemiBold',
+    fontSize: 14,
+    lineHeight: 18,
+    letterSpacing: 0.9,
+    textTransform: 'uppercase',
+  },
+  tabLabel: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 16, letterSpacing: -0.2 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;

@@ -1,0 +1,3 @@
+export type LiturgyRoutes = {
+  Readings: { date?: string } | undefined;
+};

@@ -1,0 +1,5 @@
+export type NewsRoutes = {
+  SavedArticles: undefined;
+  Events: undefined;
+  Settings: undefined;
+};

@@ -1,0 +1,19 @@
+import { comparePolish, createSearchMatcher, foldText, insertNonBreakingSpaces } from './text';
+
+test('search ignores case, diacritics and word order', () => {
+  expect(createSearchMatcher('piotra LASZCZOW')(foldText('Łaszczów, św. Piotra'))).toBe(true);
+});
+
+test('sorting puts Ł between L and M', () => {
+  expect(['Majdan', 'Łabunie', 'Lubycza'].sort(comparePolish)).toEqual([
+    'Lubycza',
+    'Łabunie',
+    'Majdan',
+  ]);
+});
+
+test('consecutive one-letter words and titles bind to the next word', () => {
+  expect(insertNonBreakingSpaces('dom i w nim św. Anna')).toBe(
+    'dom i\u00a0w\u00a0nim św.\u00a0Anna',
+  );
+});

@@ -1,0 +1,3 @@
+export function FakeWebView() {
+  return null;
+}

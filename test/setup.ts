@@ -1,0 +1,63 @@
+import 'react-native-gesture-handler/jestSetup';
+import '@/i18n';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import { act } from 'react';
+import { Dimensions } from 'react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+
+import { apiMock } from './apiMock';
+import { resetStores } from './mocks/zustand';
+
+jest.mock('zustand', () => jest.requireActual('./mocks/zustand'));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+// FlashList measures native views, which Jest lacks. FlatList takes the same props.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
+// Testing Library would count a hidden icon's glyph as part of its control's name.
+jest.mock('@expo/vector-icons/createIconSet', () => () => () => null);
+jest.mock('expo-localization', () => ({ useLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
+
+// The sheet library triggers a Reanimated warning about dependency arrays on every mount.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+configure({ asyncUtilTimeout: 10_000 });
+
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: phone, screen: phone });
+
+notifyManager.setNotifyFunction((notify) =>
+  globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
+);
+// Cache expiry timers must not keep Jest's process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(async () => {
+  resetStores();
+  await AsyncStorage.clear();
+  apiMock.reset();
+  onlineManager.setOnline(true);
+  jest.clearAllMocks();
+});
+
+afterEach(() => jest.useRealTimers());
