@@ -1,6 +1,7 @@
 """The declarative base and the connection pool."""
 
 import enum
+from collections.abc import Mapping
 from datetime import datetime
 from typing import ClassVar, TypeVar
 
@@ -68,3 +69,11 @@ def get_record(session: Session, model: type[ModelT], record_id: int | str) -> M
     if record is None:
         raise NotFoundError(f"{model.__name__} {record_id!r} does not exist.")
     return record
+
+
+def assign_fields(record: Base, values: Mapping[str, object]) -> bool:
+    """Set the attributes of `record` that differ from `values`, and return whether any did."""
+    changes = {name: value for name, value in values.items() if getattr(record, name) != value}
+    for name, value in changes.items():
+        setattr(record, name, value)
+    return bool(changes)

@@ -4,6 +4,7 @@ import asyncio
 import gzip
 import hashlib
 import math
+import re
 import time
 from collections.abc import Callable, Coroutine, Hashable
 from dataclasses import dataclass
@@ -17,6 +18,9 @@ from rozeta.core.revisions import Revisions, read_revisions
 DEFAULT_MAX_BYTES = 48 * 1024 * 1024
 # Covers the key and the Python objects of an entry, so that tiny bodies are bounded too.
 ENTRY_OVERHEAD_BYTES = 2048
+# A list's stamp changes with any edit of its resource. Leaving it out of the weak ETag keeps
+# a list whose items are unchanged at 304.
+LIST_STAMP = re.compile(rb',"updatedAt":"[^"]+"}$')
 
 ResultT = TypeVar("ResultT")
 
@@ -28,7 +32,7 @@ class CacheEntry:
 
     @classmethod
     def from_body(cls, body: bytes) -> Self:
-        digest = hashlib.blake2b(body, digest_size=12).hexdigest()
+        digest = hashlib.blake2b(LIST_STAMP.sub(b"", body), digest_size=12).hexdigest()
         return cls(gzip.compress(body, compresslevel=6, mtime=0), f'W/"{digest}"')
 
     def get_size(self) -> int:

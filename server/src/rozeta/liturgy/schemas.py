@@ -1,0 +1,82 @@
+import datetime
+
+from rozeta.core.schemas import ItemList, Schema
+from rozeta.liturgical_calendar.types import (
+    LiturgicalColor,
+    Rank,
+    Season,
+    SundayCycle,
+    WeekdayCycle,
+)
+from rozeta.liturgy.types import MassType, SectionKind
+
+
+class Passage(Schema):
+    reference: str
+    text: str
+    heading: str | None
+    refrain: str | None
+
+
+class Section(Passage):
+    kind: SectionKind
+    alternatives: list[Passage]
+
+
+class Formulary(Schema):
+    """`sections` is empty when the diocese has not published the readings."""
+
+    id: str
+    date: datetime.date
+    title: str
+    celebration_id: str
+    celebration_name: str
+    color: LiturgicalColor
+    mass_type: MassType
+    sections: list[Section]
+    attribution: str | None
+    audio_url: str | None
+    audio_byte_count: int
+
+
+class Saint(Schema):
+    id: str
+    name: str
+    title: str | None
+    celebration_name: str
+    rank_label: str
+    color: LiturgicalColor
+    feast_date: str
+    message: str
+    prayer: str
+    is_optional: bool
+
+
+class LiturgicalDay(Schema):
+    date: datetime.date
+    name: str
+    rank: Rank
+    rank_label: str
+    color: LiturgicalColor
+    season: Season
+    sunday_cycle: SundayCycle
+    weekday_cycle: WeekdayCycle
+    is_holy_day_of_obligation: bool
+    formulary_ids: list[str]
+    primary_formulary_id: str
+    saint_ids: list[str]
+    revision: str
+
+
+class DayBundle(Schema):
+    day: LiturgicalDay
+    formularies: list[Formulary]
+    saints: list[Saint]
+
+
+class LiturgicalDayList(ItemList[LiturgicalDay]):
+    pass
+
+
+class DayBundleList(ItemList[DayBundle]):
+    pass

@@ -1,0 +1,99 @@
+"""Assembles day bundles, from which every dated liturgy route answers."""
+
+import hashlib
+from collections.abc import Iterable, Mapping
+from datetime import date, timedelta
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from rozeta.core.errors import NotFoundError
+from rozeta.core.schemas import validate_supported_date
+from rozeta.liturgical_calendar.service import get_calendar_days
+from rozeta.liturgical_calendar.types import CalendarDay
+from rozeta.liturgy.formularies import Lectionary, build_formulary, get_formulary_id
+from rozeta.liturgy.masses import Mass, list_masses
+from rozeta.liturgy.models import PrimaryMass, SaintText
+from rozeta.liturgy.saints import build_saint, list_saint_celebrations, load_saint_texts
+from rozeta.liturgy.schemas import DayBundle, Formulary, LiturgicalDay
+
+
+def select_primary_mass(masses: list[Mass], choice: PrimaryMass | None) -> Mass:
+    chosen_key = (choice.celebration_id, choice.mass_type) if choice else None
+    return next(
+        (mass for mass in masses if mass.key == chosen_key and not mass.is_anticipated), masses[0]
+    )
+
+
+def build_day_bundle(
+    day: CalendarDay,
+    next_day: CalendarDay,
+    *,
+    lectionary: Lectionary,
+    saint_texts: Mapping[str, SaintText],
+    primary_choice: PrimaryMass | None,
+) -> DayBundle:
+    masses = list_masses(day, next_day, lambda mass: bool(lectionary.find_sets(mass, day)))
+    formularies = [build_formulary(day, mass, lectionary.find_sets(mass, day)) for mass in masses]
+    saints = [
+        build_saint(
+            celebration,
+            saint_texts.get(celebration.id),
+            feast_date=f"{day.date:%m-%d}",
+            is_optional=celebration in day.optional_celebrations,
+        )
+        for celebration in list_saint_celebrations(day)
+    ]
+    liturgical_day = LiturgicalDay(
+        date=day.date,
+        name=day.celebration.name,
+        rank=day.celebration.rank,
+        rank_label=day.rank_label,
+        color=day.celebration.color,
+        season=day.season,
+        sunday_cycle=day.sunday_cycle,
+        weekday_cycle=day.weekday_cycle,
+        is_holy_day_of_obligation=day.is_holy_day_of_obligation,
+        formulary_ids=[formulary.id for formulary in formularies],
+        primary_formulary_id=get_formulary_id(day, select_primary_mass(masses, primary_choice)),
+        saint_ids=[saint.id for saint in saints],
+        revision="",
+    )
+    bundle = DayBundle(day=liturgical_day, formularies=formularies, saints=saints)
+    content = bundle.model_dump_json().encode()
+    bundle.day.revision = hashlib.blake2b(content, digest_size=8).hexdigest()
+    return bundle
+
+
+def list_day_bundles(session: Session, *, dates: Iterable[date]) -> list[DayBundle]:
+    """Return one bundle per distinct date, in date order, in a constant number of queries."""
+    next_dates = {day: day + timedelta(days=1) for day in sorted(dates)}
+    days = {
+        day.date: day for day in get_calendar_days(session, {*next_dates, *next_dates.values()})
+    }
+    lectionary = Lectionary(session, days.values())
+    saint_texts = load_saint_texts(session, days.values())
+    choices = session.scalars(select(PrimaryMass).where(PrimaryMass.date.in_(next_dates)))
+    choices_by_date = {choice.date: choice for choice in choices}
+    return [
+        build_day_bundle(
+            days[day],
+            days[next_day],
+            lectionary=lectionary,
+            saint_texts=saint_texts,
+            primary_choice=choices_by_date.get(day),
+        )
+        for day, next_day in next_dates.items()
+    ]
+
+
+def get_formulary(session: Session, *, formulary_id: str) -> Formulary:
+    not_found_error = NotFoundError(f"Formulary {formulary_id!r} does not exist.")
+    try:
+        day = validate_supported_date(date.fromisoformat(formulary_id.partition(".")[0]))
+    except ValueError:
+        raise not_found_error from None
+    for formulary in list_day_bundles(session, dates=[day])[0].formularies:
+        if formulary.id == formulary_id:
+            return formulary
+    raise not_found_error
