@@ -38,7 +38,10 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       // Fixtures link to other sites, which a test must never contact.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+      args: [
+        '--disable-gpu',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      ],
     },
   },
   projects: [

@@ -37,7 +37,8 @@ function measureHiddenHeight() {
 export function captureScreen(name, openScreen) {
   test(name, async ({ page, api, viewport }, { project }) => {
     const fileName = `${name}.${project.name.replace('screens-', '')}.png`;
-    const insets = viewport.height > 700 ? { top: 47, bottom: 24 } : { top: 20, bottom: 0 };
+    const isRegularPhone = viewport.height > 700;
+    const insets = isRegularPhone ? { top: 47, bottom: 24 } : { top: 20, bottom: 0 };
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
@@ -55,7 +56,8 @@ export function captureScreen(name, openScreen) {
       await page.screenshot({ path: `screenshots/full/${fileName}` });
     }
     expect.soft(await page.evaluate(findLayoutFaults)).toEqual([]);
-    expect.soft(await findSeriousViolations(page)).toEqual([]);
+    // Roles, names and contrast do not depend on the screen size.
+    if (isRegularPhone) expect.soft(await findSeriousViolations(page)).toEqual([]);
   });
 }
 

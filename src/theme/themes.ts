@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 import { colors } from './colors';
 import { shadows } from './metrics';
@@ -25,7 +25,10 @@ export function useTheme(): Theme {
 export function createStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const styles = { light: buildStyles(themes.light), dark: buildStyles(themes.dark) };
+  const styles = {
+    light: StyleSheet.create(buildStyles(themes.light)),
+    dark: StyleSheet.create(buildStyles(themes.dark)),
+  };
   return function useStyles() {
     return styles[useTheme().scheme];
   };

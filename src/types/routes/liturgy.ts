@@ -1,3 +1,3 @@
 export type LiturgyRoutes = {
-  Readings: { date?: string } | undefined;
+  Readings: { date?: string; autoplayFormularyId?: string } | undefined;
 };

@@ -1,1 +1,2 @@
 export { MyParishScreen } from './screens/MyParishScreen';
+export { NextMassCard } from './components/NextMassCard';

@@ -1,12 +1,62 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen, TabHeader } from '@/components';
+import { CachedBanner, HeroScreen, Screen, ScreenScroll, useQueryContent } from '@/components';
+import { useDayBundleQuery } from '@/features/faithful/day-bundles';
+import { NextMassCard } from '@/features/faithful/my-parish';
+import { useToday } from '@/hooks/useClock';
+import { liturgicalColors, useTheme } from '@/theme';
+import { getWeekday } from '@/utils/dates';
+
+import { GospelCard } from '../components/GospelCard';
+import { LiturgicalHero } from '../components/LiturgicalHero';
+import { PrayerTiles } from '../components/PrayerTiles';
+import { SaintCard } from '../components/SaintCard';
+import { TodaySkeleton } from '../components/TodaySkeleton';
 
 export function TodayScreen() {
   const { t } = useTranslation();
+  const { scheme } = useTheme();
+  const today = useToday();
+  const bundleQuery = useDayBundleQuery(today);
+  const { data: bundle, fallback } = useQueryContent({
+    query: bundleQuery,
+    skeleton: <TodaySkeleton />,
+  });
+  if (!bundle)
+    return (
+      <Screen>
+        <ScreenScroll>{fallback}</ScreenScroll>
+      </Screen>
+    );
+
+  const { day } = bundle;
+  const { statusBarStyle, heroGradient } = liturgicalColors[day.color][scheme];
+  const isRankInName = day.rank === 'weekday' || day.name.includes(day.rankLabel);
+  const isWeekdayObligation = day.isHolyDayOfObligation && getWeekday(today) !== 0;
+  const notes = [
+    !isRankInName && day.rankLabel,
+    isWeekdayObligation && t('liturgy.today.obligation'),
+  ];
+
   return (
-    <Screen>
-      <TabHeader title={t('common.tabs.today')} />
-    </Screen>
+    <HeroScreen
+      hero={
+        <LiturgicalHero
+          date={today}
+          name={day.name}
+          color={day.color}
+          note={notes.filter(Boolean).join(' · ')}
+        />
+      }
+      statusBarStyle={statusBarStyle}
+      statusBarColor={heroGradient[0]}
+      onRefresh={bundleQuery.refetch}
+    >
+      <GospelCard bundle={bundle} />
+      <CachedBanner query={bundleQuery} />
+      <PrayerTiles date={today} />
+      <SaintCard bundle={bundle} />
+      <NextMassCard />
+    </HeroScreen>
   );
 }

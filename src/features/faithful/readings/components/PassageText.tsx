@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components';
+import type { Passage } from '@/services/api/generated';
+import { spacing } from '@/theme';
+import { insertNonBreakingSpaces } from '@/utils/text';
+
+import { getSpokenText, splitParagraphs } from '../passageText';
+
+export function PassageText({ passage }: { passage: Passage }) {
+  const { t } = useTranslation();
+  const { heading, refrain, text, reference } = passage;
+
+  return (
+    <View style={styles.passage}>
+      {heading ? (
+        <AppText variant="title" isReading maxScale={1.8} accessibilityLanguage="pl">
+          {heading}
+        </AppText>
+      ) : null}
+      {refrain ? (
+        <AppText variant="quote" isReading accessibilityLanguage="pl">
+          <AppText variant="cardTitle" color="textRubric" isReading>
+            {t('liturgy.readings.refrain')}
+          </AppText>{' '}
+          {insertNonBreakingSpaces(refrain)}
+        </AppText>
+      ) : null}
+      {splitParagraphs(text).map((paragraph, index) => (
+        <AppText
+          key={index}
+          variant="scripture"
+          isReading
+          selectable
+          role="group"
+          aria-label={getSpokenText(paragraph)}
+          accessibilityLanguage="pl"
+          android_hyphenationFrequency="normal"
+        >
+          {paragraph}
+        </AppText>
+      ))}
+      {text === '' && reference !== '' && (
+        <AppText color="textSecondary">{t('liturgy.readings.missingText', { reference })}</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ passage: { gap: spacing.md } });

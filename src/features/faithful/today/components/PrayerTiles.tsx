@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppPressable, AppText, ArchTile } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
+
+const TILES = [
+  { route: 'Lectio', labelKey: 'liturgy.today.lectio', icon: 'candle', palette: 'navy' },
+  { route: 'Reflection', labelKey: 'liturgy.today.reflection', icon: 'feather', palette: 'green' },
+  {
+    route: 'LiturgyHelper',
+    labelKey: 'liturgy.today.prayers',
+    icon: 'hands-praying',
+    palette: 'red',
+  },
+  { route: 'Adoration', labelKey: 'liturgy.today.adoration', icon: 'monstrance', palette: 'gold' },
+] as const;
+
+export function PrayerTiles({ date }: { date: string }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { isCompact } = useLayout();
+
+  return (
+    <View style={styles.grid}>
+      {TILES.map(({ route, labelKey, icon, palette }) => (
+        <AppPressable
+          key={route}
+          onPress={() => navigate(route, { date })}
+          style={[styles.tile, { width: isCompact ? '50%' : '25%' }]}
+        >
+          <ArchTile icon={icon} palette={palette} />
+          <AppText variant="badge" align="center" maxScale={1.7}>
+            {t(labelKey)}
+          </AppText>
+        </AppPressable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, paddingVertical: spacing.xs },
+  tile: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: 2 },
+});
