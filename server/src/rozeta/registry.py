@@ -2,6 +2,7 @@
 
 import rozeta.accounts.models
 import rozeta.clergy.models
+import rozeta.core.outbox
 import rozeta.curia.models
 import rozeta.diocese.models
 import rozeta.events.models

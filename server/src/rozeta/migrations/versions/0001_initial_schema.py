@@ -82,6 +82,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_fixed_celebrations")),
     )
     op.create_table(
+        "outbox_mail",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "sent", "failed", name="deliverystatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mail")),
+    )
+    op.create_index(
+        op.f("ix_outbox_mail_status_next_attempt_at"),
+        "outbox_mail",
+        ["status", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "primary_masses",
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("celebration_id", sa.Text(), nullable=False),
