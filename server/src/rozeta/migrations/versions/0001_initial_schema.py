@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -107,6 +108,39 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "parishes",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("parish", "shrine", name="parishtype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("patron", sa.Text(), nullable=False),
+        sa.Column("town", sa.Text(), nullable=False),
+        sa.Column("deanery", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("latitude", sa.Double(), nullable=False),
+        sa.Column("longitude", sa.Double(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("sick_call_phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("website", sa.Text(), nullable=True),
+        sa.Column("office_hours", sa.Text(), nullable=True),
+        sa.Column("photo_file_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("stream_url", sa.Text(), nullable=True),
+        sa.Column("stream_live_override", sa.Boolean(), nullable=True),
+        sa.Column("stream_override_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(stream_live_override IS NULL) = (stream_override_expires_at IS NULL)",
+            name=op.f("ck_parishes_stream_override_expires"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_parishes")),
+        sa.UniqueConstraint("external_id", name=op.f("uq_parishes_external_id")),
+    )
+    op.create_table(
         "primary_masses",
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("celebration_id", sa.Text(), nullable=False),
@@ -184,6 +218,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("celebration_id", name=op.f("pk_saint_texts")),
     )
     op.create_table(
+        "announcements",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("parish_id", sa.Integer(), nullable=False),
+        sa.Column("week_of", sa.Date(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parish_id"],
+            ["parishes.id"],
+            name=op.f("fk_announcements_parish_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+        sa.UniqueConstraint(
+            "parish_id", "week_of", name=op.f("uq_announcements_parish_id_week_of")
+        ),
+    )
+    op.create_table(
         "calendar_overrides",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("celebration_id", sa.Text(), nullable=False),
@@ -217,6 +268,73 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "celebration_id", "year", name=op.f("uq_calendar_overrides_celebration_id_year")
         ),
+    )
+    op.create_table(
+        "churches",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("parish_id", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("latitude", sa.Double(), nullable=True),
+        sa.Column("longitude", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["parish_id"], ["parishes.id"], name=op.f("fk_churches_parish_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_churches")),
+        sa.UniqueConstraint("parish_id", "name", name=op.f("uq_churches_parish_id_name")),
+    )
+    op.create_table(
+        "clergy",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("bishop", "priest", name="clergyrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("parish_id", sa.Integer(), nullable=True),
+        sa.Column("photo_file_name", sa.Text(), nullable=True),
+        sa.Column("bio", sa.Text(), nullable=True),
+        sa.Column("name_day", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["parish_id"], ["parishes.id"], name=op.f("fk_clergy_parish_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clergy")),
+        sa.UniqueConstraint("external_id", name=op.f("uq_clergy_external_id")),
+    )
+    op.create_index(op.f("ix_clergy_parish_id"), "clergy", ["parish_id"], unique=False)
+    op.create_table(
+        "day_overrides",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("parish_id", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parish_id"],
+            ["parishes.id"],
+            name=op.f("fk_day_overrides_parish_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_day_overrides")),
+        sa.UniqueConstraint("parish_id", "date", name=op.f("uq_day_overrides_parish_id_date")),
+    )
+    op.create_index(op.f("ix_day_overrides_date"), "day_overrides", ["date"], unique=False)
+    op.create_table(
+        "intentions",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("parish_id", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("time", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parish_id"], ["parishes.id"], name=op.f("fk_intentions_parish_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_intentions")),
+    )
+    op.create_index(
+        op.f("ix_intentions_parish_id_date"), "intentions", ["parish_id", "date"], unique=False
     )
     op.create_table(
         "readings",
@@ -264,4 +382,153 @@ def upgrade() -> None:
             "option_index",
             name=op.f("uq_readings_reading_set_id_section_index_option_index"),
         ),
+    )
+    op.create_table(
+        "schedule_cells",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("parish_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "column",
+            sa.Enum(
+                "sunday_schedule",
+                "weekday_schedule",
+                name="schedulecolumn",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_parsed", sa.Boolean(), nullable=False),
+        sa.Column("times_digest", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parish_id"],
+            ["parishes.id"],
+            name=op.f("fk_schedule_cells_parish_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedule_cells")),
+        sa.UniqueConstraint("parish_id", "column", name=op.f("uq_schedule_cells_parish_id_column")),
+    )
+    op.create_table(
+        "mass_times",
+        sa.Column("parish_id", sa.Integer(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("week_of_month", sa.Integer(), nullable=True),
+        sa.Column("season_from", sa.Date(), nullable=True),
+        sa.Column("season_to", sa.Date(), nullable=True),
+        sa.Column("repeats_yearly", sa.Boolean(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum(
+                "summer_time",
+                "winter_time",
+                "summer",
+                "winter",
+                "july_august",
+                "advent",
+                "lent",
+                name="period",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "excluded_period",
+            sa.Enum(
+                "summer_time",
+                "winter_time",
+                "summer",
+                "winter",
+                "july_august",
+                "advent",
+                "lent",
+                name="period",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "source_column",
+            sa.Enum(
+                "sunday_schedule",
+                "weekday_schedule",
+                name="schedulecolumn",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("church_id", sa.Integer(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "mass",
+                "liturgy",
+                "confession",
+                "adoration",
+                name="servicekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("time", sa.Text(), nullable=False),
+        sa.Column("end_time", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("is_streamed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["church_id"], ["churches.id"], name=op.f("fk_mass_times_church_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["parish_id"], ["parishes.id"], name=op.f("fk_mass_times_parish_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mass_times")),
+    )
+    op.create_index(op.f("ix_mass_times_church_id"), "mass_times", ["church_id"], unique=False)
+    op.create_index(op.f("ix_mass_times_parish_id"), "mass_times", ["parish_id"], unique=False)
+    op.create_table(
+        "override_times",
+        sa.Column("override_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("church_id", sa.Integer(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "mass",
+                "liturgy",
+                "confession",
+                "adoration",
+                name="servicekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("time", sa.Text(), nullable=False),
+        sa.Column("end_time", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("is_streamed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["church_id"],
+            ["churches.id"],
+            name=op.f("fk_override_times_church_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["override_id"],
+            ["day_overrides.id"],
+            name=op.f("fk_override_times_override_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_override_times")),
+    )
+    op.create_index(
+        op.f("ix_override_times_church_id"), "override_times", ["church_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_override_times_override_id"), "override_times", ["override_id"], unique=False
     )
