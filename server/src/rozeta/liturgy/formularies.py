@@ -10,9 +10,9 @@ from sqlalchemy.orm import Session, selectinload
 from rozeta.core.storage import get_media_url
 from rozeta.liturgical_calendar.types import CalendarDay, Rank
 from rozeta.liturgy.books import find_book_heading
-from rozeta.liturgy.masses import EASTER_VIGIL_ID, Mass
+from rozeta.liturgy.masses import Mass, get_observed_celebration, list_celebration_ids
 from rozeta.liturgy.models import Reading, ReadingSet
-from rozeta.liturgy.schemas import Formulary, Passage, Section
+from rozeta.liturgy.schemas import Formulary, MassPrayers, Passage, Section
 from rozeta.liturgy.types import MassType, SectionKind
 
 SUNG_KINDS = (SectionKind.PSALM, SectionKind.SEQUENCE, SectionKind.ACCLAMATION)
@@ -23,14 +23,9 @@ class Lectionary:
     """The stored reading sets that some calendar days can use."""
 
     def __init__(self, session: Session, days: Iterable[CalendarDay]) -> None:
-        celebration_ids = {
-            EASTER_VIGIL_ID if celebration.id == "holy_saturday" else celebration.id
-            for day in days
-            for celebration in (day.celebration, day.temporal, *day.optional_celebrations)
-        }
         query = (
             select(ReadingSet)
-            .where(ReadingSet.celebration_id.in_(celebration_ids))
+            .where(ReadingSet.celebration_id.in_(list_celebration_ids(days)))
             .order_by(ReadingSet.sunday_cycle.nulls_last(), ReadingSet.weekday_cycle.nulls_last())
             .options(selectinload(ReadingSet.readings))
         )
@@ -91,15 +86,17 @@ def get_formulary_id(day: CalendarDay, mass: Mass) -> str:
     return f"{day.date}.{mass.celebration.id}.{mass.mass_type}"
 
 
-def build_formulary(day: CalendarDay, mass: Mass, reading_sets: list[ReadingSet]) -> Formulary:
+def build_formulary(
+    day: CalendarDay, mass: Mass, reading_sets: list[ReadingSet], prayers: MassPrayers
+) -> Formulary:
     readings = merge_readings(reading_sets)
     attributions = dict.fromkeys(reading.attribution for reading in readings if reading.attribution)
     is_weekday_feast = mass.celebration.rank is Rank.FEAST and not day.is_sunday
     # A less specific set's recording has another year's readings.
     audio_file_name = reading_sets[0].audio_file_name if reading_sets else None
-    # An obligatory memorial keeps its name and colour with the weekday's readings.
-    celebration = day.celebration if mass.celebration == day.temporal else mass.celebration
+    celebration = get_observed_celebration(day, mass)
     return Formulary(
+        **dict(prayers),
         id=get_formulary_id(day, mass),
         date=day.date,
         title=mass.title,

@@ -1,6 +1,6 @@
 """Decides which Masses a day offers, and which of them is primary."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass, replace
 
 from rozeta.liturgical_calendar.types import CalendarDay, Celebration, Rank
@@ -31,6 +31,19 @@ class Mass:
     @property
     def key(self) -> tuple[str, MassType]:
         return self.celebration.id, self.mass_type
+
+
+def get_observed_celebration(day: CalendarDay, mass: Mass) -> Celebration:
+    """An obligatory memorial keeps its name, colour and prayers with the weekday's readings."""
+    return day.celebration if mass.celebration == day.temporal else mass.celebration
+
+
+def list_celebration_ids(days: Iterable[CalendarDay]) -> set[str]:
+    return {
+        EASTER_VIGIL_ID if celebration.id == "holy_saturday" else celebration.id
+        for day in days
+        for celebration in (day.celebration, day.temporal, *day.optional_celebrations)
+    }
 
 
 def list_celebration_masses(celebration: Celebration, day_title: str) -> list[Mass]:

@@ -1,12 +1,23 @@
 import datetime
 
-from sqlalchemy import ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
+from rozeta.clergy.models import Clergy
 from rozeta.core.database import Base
 from rozeta.core.resources import PublicResource
-from rozeta.liturgical_calendar.types import SundayCycle, WeekdayCycle
-from rozeta.liturgy.types import MassType, SectionKind
+from rozeta.liturgical_calendar.types import Season, SundayCycle, WeekdayCycle
+from rozeta.liturgy.types import MassType, SaintClass, SectionKind
+from rozeta.liturgy.validation import (
+    MAX_BODY_LENGTH,
+    MAX_PARAGRAPH_LENGTH,
+    clean_items,
+    clean_line,
+    clean_text,
+)
+
+# In order of priority: a prayer set with a value in an earlier column wins.
+PRAYER_SCOPE_FIELDS = ("date", "celebration_id", "saint_class", "season", "mass_type", "weekday")
 
 
 class ReadingSet(Base):
@@ -85,3 +96,113 @@ class SaintText(Base):
     title: Mapped[str | None]
     message: Mapped[str]
     prayer: Mapped[str]
+    saint_class: Mapped[SaintClass | None]
+
+    @validates("name")
+    def validate_name(self, field: str, value: str) -> str:
+        return clean_line(field, value)
+
+    @validates("message", "prayer")
+    def validate_paragraph(self, field: str, value: str) -> str:
+        return clean_text(field, value, max_length=MAX_PARAGRAPH_LENGTH)
+
+
+class PrayerSet(Base):
+    """A Mass introduction with the Prayers of the Faithful.
+
+    It applies to each Mass that matches all of its non-null scope columns. `weekday` 0 is Sunday.
+    """
+
+    __tablename__ = "prayer_sets"
+    __table_args__ = (
+        UniqueConstraint(
+            *PRAYER_SCOPE_FIELDS, name="uq_prayer_sets_scope", postgresql_nulls_not_distinct=True
+        ),
+        CheckConstraint(
+            "num_nonnulls(date, celebration_id, saint_class, season) > 0", name="has_scope"
+        ),
+        CheckConstraint("weekday BETWEEN 0 AND 6", name="valid_weekday"),
+    )
+    public_resource = PublicResource.LITURGY
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    date: Mapped[datetime.date | None]
+    celebration_id: Mapped[str | None]
+    mass_type: Mapped[MassType | None]
+    saint_class: Mapped[SaintClass | None]
+    season: Mapped[Season | None]
+    weekday: Mapped[int | None]
+    mass_intro: Mapped[str]
+    invitation: Mapped[str | None]
+    petitions: Mapped[list[str]]
+    conclusion: Mapped[str | None]
+
+    @validates("mass_intro")
+    def validate_mass_intro(self, field: str, value: str) -> str:
+        return clean_text(field, value, max_length=MAX_PARAGRAPH_LENGTH)
+
+    @validates("petitions")
+    def validate_petitions(self, field: str, value: list[str]) -> list[str]:
+        return clean_items(field, value)
+
+
+class LectioPromptSet(Base):
+    """One prompt per step of Lectio Divina. The sets of one season alternate day by day."""
+
+    __tablename__ = "lectio_prompt_sets"
+    public_resource = PublicResource.LITURGY
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    season: Mapped[Season]
+    reading: Mapped[str]
+    meditation: Mapped[list[str]]
+    prayer: Mapped[str]
+    silence: Mapped[str]
+    resolution: Mapped[str]
+
+    @validates("reading", "prayer", "silence", "resolution")
+    def validate_prompt(self, field: str, value: str) -> str:
+        return clean_text(field, value, max_length=MAX_PARAGRAPH_LENGTH)
+
+    @validates("meditation")
+    def validate_meditation(self, field: str, value: list[str]) -> list[str]:
+        return clean_items(field, value)
+
+
+class Reflection(Base):
+    """`body` is plain text, with a blank line between paragraphs."""
+
+    __tablename__ = "reflections"
+    public_resource = PublicResource.LITURGY
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    date: Mapped[datetime.date] = mapped_column(index=True)
+    author_clergy_id: Mapped[int] = mapped_column(
+        ForeignKey(Clergy.id, ondelete="RESTRICT"), index=True
+    )
+    title: Mapped[str]
+    body: Mapped[str]
+
+    author: Mapped[Clergy] = relationship(lazy="raise")
+
+    @validates("title")
+    def validate_title(self, field: str, value: str) -> str:
+        return clean_line(field, value)
+
+    @validates("body")
+    def validate_body(self, field: str, value: str) -> str:
+        return clean_text(field, value, max_length=MAX_BODY_LENGTH)
+
+
+class AdorationEntry(Base):
+    __tablename__ = "adoration_entries"
+    __table_args__ = (UniqueConstraint("date", "description"),)
+    public_resource = PublicResource.LITURGY
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    date: Mapped[datetime.date]
+    description: Mapped[str]
+
+    @validates("description")
+    def validate_description(self, field: str, value: str) -> str:
+        return clean_line(field, value)

@@ -8,8 +8,15 @@ from rozeta.core.dependencies import Database
 from rozeta.core.resources import PublicResource
 from rozeta.core.revisions import get_updated_at
 from rozeta.core.schemas import FromDate, SupportedDate, ToDate, validate_date_range
-from rozeta.liturgy import saints, service
-from rozeta.liturgy.schemas import DayBundleList, Formulary, LiturgicalDay, LiturgicalDayList, Saint
+from rozeta.liturgy import day_content, saints, service
+from rozeta.liturgy.schemas import (
+    DayBundleList,
+    Formulary,
+    LiturgicalDay,
+    LiturgicalDayList,
+    ReflectionList,
+    Saint,
+)
 
 MAX_DAY_COUNT = 366
 MAX_BUNDLE_COUNT = 30
@@ -58,3 +65,12 @@ def get_formulary(database: Database, formulary_id: Annotated[str, Path(alias="i
 def get_saint(database: Database, saint_id: Annotated[str, Path(alias="id")]) -> Saint:
     with database() as session:
         return saints.get_saint(session, saint_id=saint_id)
+
+
+@router.get("/reflections")
+def list_reflections(database: Database, date: SupportedDate) -> ReflectionList:
+    with database() as session:
+        return ReflectionList(
+            items=day_content.load_reflections(session, dates=[date])[date],
+            updated_at=get_updated_at(session, PublicResource.LITURGY),
+        )

@@ -23,7 +23,14 @@ class Section(Passage):
     alternatives: list[Passage]
 
 
-class Formulary(Schema):
+class MassPrayers(Schema):
+    mass_intro: str
+    prayers_invitation: str | None
+    prayers_of_faithful: list[str]
+    prayers_conclusion: str | None
+
+
+class Formulary(MassPrayers):
     """`sections` is empty when the diocese has not published the readings."""
 
     id: str
@@ -52,7 +59,33 @@ class Saint(Schema):
     is_optional: bool
 
 
+class Memorial(Schema):
+    name: str
+    is_optional: bool
+
+
+class Reflection(Schema):
+    id: int
+    date: datetime.date
+    author_clergy_id: int
+    author_name: str
+    author_title: str | None
+    author_photo_url: str | None
+    title: str
+    body: str
+
+
+class LectioPrompts(Schema):
+    reading: str
+    meditation: list[str]
+    prayer: str
+    silence: str
+    resolution: str
+
+
 class LiturgicalDay(Schema):
+    """`adoration` holds one entry per line."""
+
     date: datetime.date
     name: str
     rank: Rank
@@ -65,6 +98,8 @@ class LiturgicalDay(Schema):
     formulary_ids: list[str]
     primary_formulary_id: str
     saint_ids: list[str]
+    memorials: list[Memorial]
+    adoration: str | None
     revision: str
 
 
@@ -72,6 +107,12 @@ class DayBundle(Schema):
     day: LiturgicalDay
     formularies: list[Formulary]
     saints: list[Saint]
+    reflections: list[Reflection]
+    lectio_prompts: LectioPrompts | None
+
+
+class ReflectionList(ItemList[Reflection]):
+    pass
 
 
 class LiturgicalDayList(ItemList[LiturgicalDay]):

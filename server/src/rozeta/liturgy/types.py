@@ -1,5 +1,7 @@
 from enum import StrEnum
 
+from rozeta.liturgical_calendar.types import Season
+
 
 class MassType(StrEnum):
     """In the order in which a day offers them."""
@@ -56,4 +58,47 @@ SECTION_KIND_LABELS = {
     SectionKind.SEQUENCE: "Sekwencja",
     SectionKind.ACCLAMATION: "Aklamacja",
     SectionKind.GOSPEL: "Ewangelia",
+}
+
+
+class SaintClass(StrEnum):
+    """The Missal's common from which a saint's Mass takes its prayers."""
+
+    BLESSED_VIRGIN_MARY = "blessed_virgin_mary"
+    ANGELS = "angels"
+    APOSTLES = "apostles"
+    MARTYRS = "martyrs"
+    PASTORS = "pastors"
+    MISSIONARIES = "missionaries"
+    DOCTORS = "doctors"
+    VIRGINS = "virgins"
+    RELIGIOUS = "religious"
+    WORKS_OF_MERCY = "works_of_mercy"
+    EDUCATORS = "educators"
+    HOLY_MEN_AND_WOMEN = "holy_men_and_women"
+    CHURCH_DEDICATION = "church_dedication"
+
+
+SAINT_CLASS_LABELS = {
+    SaintClass.BLESSED_VIRGIN_MARY: "O Najświętszej Maryi Pannie",
+    SaintClass.ANGELS: "O aniołach",
+    SaintClass.APOSTLES: "O apostołach i ewangelistach",
+    SaintClass.MARTYRS: "O męczennikach",
+    SaintClass.PASTORS: "O pasterzach",
+    SaintClass.MISSIONARIES: "O misjonarzach",
+    SaintClass.DOCTORS: "O doktorach Kościoła",
+    SaintClass.VIRGINS: "O dziewicach",
+    SaintClass.RELIGIOUS: "O zakonnikach",
+    SaintClass.WORKS_OF_MERCY: "O pełniących dzieła miłosierdzia",
+    SaintClass.EDUCATORS: "O wychowawcach",
+    SaintClass.HOLY_MEN_AND_WOMEN: "O świętych mężczyznach i kobietach",
+    SaintClass.CHURCH_DEDICATION: "Rocznica poświęcenia kościoła",
+}
+SEASON_LABELS = {
+    Season.ADVENT: "Adwent",
+    Season.CHRISTMAS: "Okres Narodzenia Pańskiego",
+    Season.LENT: "Wielki Post",
+    Season.TRIDUUM: "Triduum Paschalne",
+    Season.EASTER: "Okres wielkanocny",
+    Season.ORDINARY: "Okres zwykły",
 }

@@ -10,6 +10,37 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "adoration_entries",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_adoration_entries")),
+        sa.UniqueConstraint(
+            "date", "description", name=op.f("uq_adoration_entries_date_description")
+        ),
+    )
+    op.create_table(
+        "conscience_steps",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "decision",
+                "examination",
+                "practical",
+                name="consciencestage",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("commandment_number", sa.Integer(), nullable=True),
+        sa.Column("heading", sa.Text(), nullable=False),
+        sa.Column("questions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conscience_steps")),
+    )
+    op.create_table(
         "content_revisions",
         sa.Column(
             "resource",
@@ -34,6 +65,16 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("resource", name=op.f("pk_content_revisions")),
+    )
+    op.create_table(
+        "explanations",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("passage_ref", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_explanations")),
     )
     op.create_table(
         "fixed_celebrations",
@@ -81,6 +122,31 @@ def upgrade() -> None:
             "make_date(2000, month, day) IS NOT NULL", name=op.f("ck_fixed_celebrations_valid_date")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_fixed_celebrations")),
+    )
+    op.create_table(
+        "lectio_prompt_sets",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "season",
+            sa.Enum(
+                "advent",
+                "christmas",
+                "lent",
+                "triduum",
+                "easter",
+                "ordinary",
+                name="season",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reading", sa.Text(), nullable=False),
+        sa.Column("meditation", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("prayer", sa.Text(), nullable=False),
+        sa.Column("silence", sa.Text(), nullable=False),
+        sa.Column("resolution", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lectio_prompt_sets")),
     )
     op.create_table(
         "outbox_mail",
@@ -139,6 +205,88 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_parishes")),
         sa.UniqueConstraint("external_id", name=op.f("uq_parishes_external_id")),
+    )
+    op.create_table(
+        "prayer_sets",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("celebration_id", sa.Text(), nullable=True),
+        sa.Column(
+            "mass_type",
+            sa.Enum(
+                "day",
+                "evening",
+                "vigil",
+                "night",
+                "dawn",
+                "chrism",
+                "formulary_1",
+                "formulary_2",
+                "formulary_3",
+                name="masstype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "saint_class",
+            sa.Enum(
+                "blessed_virgin_mary",
+                "angels",
+                "apostles",
+                "martyrs",
+                "pastors",
+                "missionaries",
+                "doctors",
+                "virgins",
+                "religious",
+                "works_of_mercy",
+                "educators",
+                "holy_men_and_women",
+                "church_dedication",
+                name="saintclass",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "season",
+            sa.Enum(
+                "advent",
+                "christmas",
+                "lent",
+                "triduum",
+                "easter",
+                "ordinary",
+                name="season",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("weekday", sa.Integer(), nullable=True),
+        sa.Column("mass_intro", sa.Text(), nullable=False),
+        sa.Column("invitation", sa.Text(), nullable=True),
+        sa.Column("petitions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("conclusion", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(date, celebration_id, saint_class, season) > 0",
+            name=op.f("ck_prayer_sets_has_scope"),
+        ),
+        sa.CheckConstraint("weekday BETWEEN 0 AND 6", name=op.f("ck_prayer_sets_valid_weekday")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_prayer_sets")),
+        sa.UniqueConstraint(
+            "date",
+            "celebration_id",
+            "saint_class",
+            "season",
+            "mass_type",
+            "weekday",
+            name="uq_prayer_sets_scope",
+            postgresql_nulls_not_distinct=True,
+        ),
     )
     op.create_table(
         "primary_masses",
@@ -209,13 +357,66 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "sacrament_guides",
+        sa.Column(
+            "id",
+            sa.Enum(
+                "baptism",
+                "confirmation",
+                "eucharist",
+                "penance",
+                "anointing",
+                "holy_orders",
+                "marriage",
+                name="sacrament",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("preparation", sa.Text(), nullable=False),
+        sa.Column("documents", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("contact", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sacrament_guides")),
+    )
+    op.create_table(
         "saint_texts",
         sa.Column("celebration_id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("title", sa.Text(), nullable=True),
         sa.Column("message", sa.Text(), nullable=False),
         sa.Column("prayer", sa.Text(), nullable=False),
+        sa.Column(
+            "saint_class",
+            sa.Enum(
+                "blessed_virgin_mary",
+                "angels",
+                "apostles",
+                "martyrs",
+                "pastors",
+                "missionaries",
+                "doctors",
+                "virgins",
+                "religious",
+                "works_of_mercy",
+                "educators",
+                "holy_men_and_women",
+                "church_dedication",
+                name="saintclass",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.PrimaryKeyConstraint("celebration_id", name=op.f("pk_saint_texts")),
+    )
+    op.create_table(
+        "seeded_content_keys",
+        sa.Column("table_name", sa.Text(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("table_name", "key", name=op.f("pk_seeded_content_keys")),
     )
     op.create_table(
         "announcements",
@@ -532,3 +733,22 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_override_times_override_id"), "override_times", ["override_id"], unique=False
     )
+    op.create_table(
+        "reflections",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("author_clergy_id", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_clergy_id"],
+            ["clergy.id"],
+            name=op.f("fk_reflections_author_clergy_id"),
+            ondelete="RESTRICT",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reflections")),
+    )
+    op.create_index(
+        op.f("ix_reflections_author_clergy_id"), "reflections", ["author_clergy_id"], unique=False
+    )
+    op.create_index(op.f("ix_reflections_date"), "reflections", ["date"], unique=False)
