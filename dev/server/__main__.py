@@ -45,6 +45,7 @@ def serve_fixtures(
     settings = create_settings(
         database.get_scratch_url(f"scratch_{port}") if scratch else database.get_database_url()
     )
+    settings.public_url = f"http://localhost:{port}"
     session_factory = create_session_factory(create_database_engine(settings.database_url))
     with exit_on_database_error():
         if scratch:
@@ -59,7 +60,7 @@ def serve_fixtures(
 
     app = create_app(settings, session_factory=session_factory)
     add_switches(app)
-    start_outbox_logger(app, public_url=f"http://localhost:{port}")
+    start_outbox_logger(app, public_url=settings.public_url)
     # The browser preview has another origin. Phones need no CORS, so production has none.
     app.add_middleware(
         CORSMiddleware,

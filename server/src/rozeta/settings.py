@@ -3,12 +3,13 @@
 from pathlib import Path
 from typing import TypeVar
 
-from pydantic import SecretStr, ValidationError, field_validator
+from pydantic import HttpUrl, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 8
 PLACEHOLDER_MARKERS = ("changeme", "changethis", "placeholder", "yoursecret")
+LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "[::1]")
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
@@ -19,6 +20,8 @@ class Settings(BaseSettings):
     database_url: str
     secret_key: SecretStr
     media_directory: Path
+    # The origin of e-mailed links. Without it, invitations and password resets are refused.
+    public_url: str | None = None
 
     @field_validator("database_url")
     @classmethod
@@ -39,6 +42,18 @@ class Settings(BaseSettings):
         ):
             raise ValueError("is a placeholder; generate one with `openssl rand -hex 32`")
         return value
+
+    @field_validator("public_url")
+    @classmethod
+    def validate_public_url(cls, value: str | None) -> str | None:
+        if value is None:
+            return None
+        url = HttpUrl(value)
+        if url.scheme != "https" and url.host not in LOOPBACK_HOSTS:
+            raise ValueError("must start with https:// unless its host is loopback")
+        if url.query or url.fragment:
+            raise ValueError("must have no query or fragment")
+        return str(url).rstrip("/")
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

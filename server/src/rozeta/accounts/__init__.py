@@ -1,1 +1,1 @@
-"""Accounts, roles and sessions."""
+"""Accounts, sessions, the sign-in limit and e-mailed password links."""

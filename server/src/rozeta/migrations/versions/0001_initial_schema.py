@@ -419,6 +419,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("table_name", "key", name=op.f("pk_seeded_content_keys")),
     )
     op.create_table(
+        "sign_in_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_sign_in_counters")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_counters_expires_at"), "sign_in_counters", ["expires_at"], unique=False
+    )
+    op.create_table(
         "announcements",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("parish_id", sa.Integer(), nullable=False),
@@ -612,6 +622,41 @@ def upgrade() -> None:
         sa.UniqueConstraint("parish_id", "column", name=op.f("uq_schedule_cells_parish_id_column")),
     )
     op.create_table(
+        "accounts",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("login", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "administrator",
+                "editor",
+                "chancellor",
+                "bursar",
+                "priest",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("clergy_id", sa.Integer(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_signed_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "role != 'priest' OR clergy_id IS NOT NULL", name=op.f("ck_accounts_priest_has_clergy")
+        ),
+        sa.ForeignKeyConstraint(
+            ["clergy_id"], ["clergy.id"], name=op.f("fk_accounts_clergy_id"), ondelete="RESTRICT"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("clergy_id", name=op.f("uq_accounts_clergy_id")),
+        sa.UniqueConstraint("login", name=op.f("uq_accounts_login")),
+    )
+    op.create_index(op.f("ix_accounts_email"), "accounts", ["email"], unique=False)
+    op.create_table(
         "mass_times",
         sa.Column("parish_id", sa.Integer(), nullable=False),
         sa.Column("weekday", sa.Integer(), nullable=False),
@@ -752,3 +797,47 @@ def upgrade() -> None:
         op.f("ix_reflections_author_clergy_id"), "reflections", ["author_clergy_id"], unique=False
     )
     op.create_index(op.f("ix_reflections_date"), "reflections", ["date"], unique=False)
+    op.create_table(
+        "account_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("app", "admin", name="sessionkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_account_sessions_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account_sessions")),
+    )
+    op.create_index(
+        op.f("ix_account_sessions_account_id"), "account_sessions", ["account_id"], unique=False
+    )
+    op.create_table(
+        "password_links",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("account_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "invitation", "password_reset", name="linkpurpose", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_password_links_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_password_links")),
+    )
+    op.create_index(
+        op.f("ix_password_links_account_id"), "password_links", ["account_id"], unique=False
+    )
