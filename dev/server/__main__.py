@@ -60,7 +60,7 @@ def serve_fixtures(
 
     app = create_app(settings, session_factory=session_factory)
     add_switches(app)
-    start_outbox_logger(app, public_url=settings.public_url)
+    start_outbox_logger(app)
     # The browser preview has another origin. Phones need no CORS, so production has none.
     app.add_middleware(
         CORSMiddleware,

@@ -81,6 +81,15 @@ def serve_api(
     )
 
 
+@app.command("worker")
+def start_worker() -> None:
+    """Deliver queued mail and push notifications. Needs REDIS_URL."""
+    # A module-level import would load Celery and the mail client into every API process.
+    from rozeta.worker import WorkerSettings, run_worker
+
+    run_worker(load_settings(WorkerSettings))
+
+
 @app.command("export-openapi")
 def export_openapi(file: Path) -> None:
     """Write the OpenAPI document to FILE."""

@@ -25,6 +25,7 @@ from rozeta.guides.router import router as guides_router
 from rozeta.liturgy.adoration_importer import IMPORTERS as ADORATION_IMPORTERS
 from rozeta.liturgy.importer import IMPORTERS as LITURGY_IMPORTERS
 from rozeta.liturgy.router import router as liturgy_router
+from rozeta.live.router import router as live_router
 from rozeta.news.router import router as news_router
 from rozeta.notifications.router import router as notifications_router
 from rozeta.parishes.importer import IMPORTERS as PARISHES_IMPORTERS
@@ -43,6 +44,7 @@ ROUTERS = (
     notifications_router,
     accounts_router,
     curia_router,
+    live_router,
     health_router,
 )
 

@@ -1,1 +1,77 @@
-"""Celery worker that delivers the outbox."""
+"""The Celery worker that delivers the outbox.
+
+Redis carries only periodic triggers without arguments. The messages and their progress are rows
+in PostgreSQL, so losing Redis or a worker delays delivery and loses nothing.
+"""
+
+import logging
+
+from celery import Celery
+from pydantic import PositiveFloat, PositiveInt
+
+from rozeta.core.database import SessionFactory, create_database_engine, create_session_factory
+from rozeta.core.mail import MailSettings, create_smtp_sender
+from rozeta.core.outbox import MailSender, deliver_pending_mail, purge_old_mail
+from rozeta.notifications.delivery import PushSenders, deliver_pending_push, purge_old_deliveries
+from rozeta.notifications.senders import PushSettings, create_push_senders
+
+DELIVERY_TASK_NAMES = ("deliver_mail", "deliver_push")
+PURGE_INTERVAL_SECONDS = 3600
+# Drops the triggers that accumulate while every worker process is busy.
+TRIGGER_LIFETIME_SECONDS = 120
+
+
+class WorkerSettings(MailSettings, PushSettings):
+    database_url: str
+    redis_url: str
+    worker_concurrency: PositiveInt = 2
+    outbox_poll_seconds: PositiveFloat = 5
+
+
+def create_worker(
+    session_factory: SessionFactory, *, send_mail: MailSender, push_senders: PushSenders
+) -> Celery:
+    worker = Celery("rozeta")
+
+    @worker.task(name="deliver_mail", shared=False)
+    def deliver_mail() -> None:
+        deliver_pending_mail(session_factory, send_mail=send_mail)
+
+    @worker.task(name="deliver_push", shared=False)
+    def deliver_push() -> None:
+        deliver_pending_push(session_factory, senders=push_senders)
+
+    @worker.task(name="purge_outbox", shared=False)
+    def purge_outbox() -> None:
+        with session_factory.begin() as session:
+            purge_old_mail(session)
+            purge_old_deliveries(session)
+
+    return worker
+
+
+def run_worker(settings: WorkerSettings) -> None:
+    """Run the worker with its scheduler until it is stopped. Several may run at once."""
+    worker = create_worker(
+        create_session_factory(create_database_engine(settings.database_url, pool_size=1)),
+        send_mail=create_smtp_sender(settings),
+        push_senders=create_push_senders(settings),
+    )
+    intervals = dict.fromkeys(DELIVERY_TASK_NAMES, settings.outbox_poll_seconds)
+    intervals["purge_outbox"] = PURGE_INTERVAL_SECONDS
+    options = {"expires": TRIGGER_LIFETIME_SECONDS}
+    worker.conf.update(
+        broker_url=settings.redis_url,
+        broker_connection_max_retries=None,
+        broker_connection_retry_on_startup=True,
+        worker_concurrency=settings.worker_concurrency,
+        # The default scheduler writes a state file, which fixed intervals do not need.
+        beat_scheduler="celery.beat:Scheduler",
+        beat_schedule={
+            name: {"task": name, "schedule": seconds, "options": options}
+            for name, seconds in intervals.items()
+        },
+    )
+    # httpx logs request URLs at INFO, and an APNs URL contains the device token.
+    logging.getLogger("httpx").setLevel(logging.WARNING)
+    worker.worker_main(["worker", "--beat", "--without-gossip", "--without-mingle"])

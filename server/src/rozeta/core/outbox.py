@@ -5,7 +5,7 @@ from collections.abc import Callable
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from sqlalchemy import Index, select
+from sqlalchemy import Index, delete, select
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from rozeta.core.clock import get_now
@@ -16,6 +16,7 @@ logger = logging.getLogger(__name__)
 MAX_ATTEMPT_COUNT = 12
 INITIAL_RETRY_DELAY = timedelta(minutes=1)
 MAX_RETRY_DELAY = timedelta(hours=1)
+RETENTION_PERIOD = timedelta(days=30)
 
 
 class DeliveryStatus(StrEnum):
@@ -102,3 +103,7 @@ def attempt_delivery(mail: OutboxMail, send_mail: MailSender) -> None:
         mail.status = DeliveryStatus.SENT
         mail.last_error = None
     mail.body = ""
+
+
+def purge_old_mail(session: Session) -> None:
+    session.execute(delete(OutboxMail).where(OutboxMail.created_at < get_now() - RETENTION_PERIOD))

@@ -20,7 +20,7 @@ DEFAULT_MAX_BYTES = 48 * 1024 * 1024
 ENTRY_OVERHEAD_BYTES = 2048
 # A list's stamp changes with any edit of its resource. Leaving it out of the weak ETag keeps
 # a list whose items are unchanged at 304.
-LIST_STAMP = re.compile(rb',"updatedAt":"[^"]+"}$')
+LIST_STAMP = re.compile(rb',"updatedAt":"[^"]+"(?=(?:,"nextCursor":[^,}]+)?}$)')
 
 ResultT = TypeVar("ResultT")
 

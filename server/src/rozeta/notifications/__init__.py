@@ -1,1 +1,1 @@
-"""Push subscriptions, push delivery and live updates."""
+"""Push subscriptions and push delivery."""

@@ -20,6 +20,41 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "articles",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "news",
+                "announcement",
+                "report",
+                "pilgrimage",
+                name="articlecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("lead", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("image_file_name", sa.Text(), nullable=True),
+        sa.Column("important", sa.Boolean(), nullable=False),
+        sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("should_notify", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_articles")),
+    )
+    op.create_index(
+        op.f("ix_articles_category_published_at_id"),
+        "articles",
+        ["category", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_articles_published_at_id"), "articles", ["published_at", "id"], unique=False
+    )
+    op.create_table(
         "conscience_steps",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("order", sa.Integer(), nullable=False),
@@ -66,6 +101,50 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("resource", name=op.f("pk_content_revisions")),
     )
+    op.create_table(
+        "diocese",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("office_hours", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("website", sa.Text(), nullable=True),
+        sa.CheckConstraint("id = 1", name=op.f("ck_diocese_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_diocese")),
+    )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "retreat",
+                "pilgrimage",
+                "formation",
+                "recollection",
+                "other",
+                name="eventtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("should_notify", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(lat IS NULL) = (lng IS NULL)", name=op.f("ck_events_complete_coordinates")
+        ),
+        sa.CheckConstraint('start < "end"', name=op.f("ck_events_start_before_end")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_end"), "events", ["end"], unique=False)
     op.create_table(
         "explanations",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -313,6 +392,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("date", name=op.f("pk_primary_masses")),
     )
     op.create_table(
+        "push_devices",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="platform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("topics", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_devices")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
+    )
+    op.create_table(
+        "push_messages",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("topics", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link_path", sa.Text(), nullable=False),
+        sa.Column("send_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dispatched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_messages")),
+        sa.UniqueConstraint("key", name=op.f("uq_push_messages_key")),
+    )
+    op.create_index(
+        op.f("ix_push_messages_send_at"),
+        "push_messages",
+        ["send_at"],
+        unique=False,
+        postgresql_where="dispatched_at IS NULL",
+    )
+    op.create_table(
         "reading_sets",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("celebration_id", sa.Text(), nullable=False),
@@ -427,6 +539,40 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_sign_in_counters_expires_at"), "sign_in_counters", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "usage_counters",
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "screen",
+            sa.Enum(
+                "Today",
+                "Readings",
+                "Saint",
+                "Reflection",
+                "LiturgyHelper",
+                "LiturgicalCalendar",
+                "Adoration",
+                "Explanations",
+                "Sacraments",
+                "News",
+                "Article",
+                "SavedArticles",
+                "Events",
+                "MyParish",
+                "FindMass",
+                "ParishCatalogue",
+                "ParishDetail",
+                "Streams",
+                "ClergyDirectory",
+                name="usagescreen",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("view_count", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("date", "screen", name=op.f("pk_usage_counters")),
     )
     op.create_table(
         "announcements",
@@ -546,6 +692,47 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_intentions_parish_id_date"), "intentions", ["parish_id", "date"], unique=False
+    )
+    op.create_table(
+        "push_deliveries",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("message_id", sa.Integer(), nullable=False),
+        sa.Column("device_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "sent", "failed", name="deliverystatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["push_devices.id"],
+            name=op.f("fk_push_deliveries_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["push_messages.id"],
+            name=op.f("fk_push_deliveries_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_device_id"), "push_deliveries", ["device_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_message_id"), "push_deliveries", ["message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_status_next_attempt_at"),
+        "push_deliveries",
+        ["status", "next_attempt_at"],
+        unique=False,
     )
     op.create_table(
         "readings",

@@ -1,0 +1,1 @@
+"""Tells connected apps which public resources have changed."""
