@@ -11,7 +11,6 @@ from rozeta.core.resources import PublicResource
 from rozeta.parishes import validation
 from rozeta.parishes.types import ParishType, Period, ScheduleColumn, ServiceKind
 
-LAST_WEEK_OF_MONTH = -1
 MAX_INTENTION_LENGTH = 1000
 MAX_ANNOUNCEMENT_LENGTH = 20_000
 

@@ -4,6 +4,7 @@ from enum import StrEnum
 
 SUNDAY = 0
 SATURDAY = 6
+LAST_WEEK_OF_MONTH = -1
 
 
 class ParishType(StrEnum):
