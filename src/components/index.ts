@@ -40,6 +40,7 @@ export * from './lists/ListRow';
 export * from './motif/ArchFrame';
 export * from './motif/ArchIcon';
 export * from './motif/ArchTile';
+export * from './motif/ChurchIllustration';
 export * from './motif/LightRays';
 export * from './motif/RadiantRose';
 export * from './motif/RoseWindow';
