@@ -1,9 +1,11 @@
 """Password rules and Argon2id hashing."""
 
+import secrets
 import threading
 import unicodedata
 
-from passlib.context import CryptContext
+from cryptography.exceptions import InvalidKey
+from cryptography.hazmat.primitives.kdf.argon2 import Argon2id
 
 from rozeta.core.errors import InvalidInputError
 
@@ -11,16 +13,8 @@ MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 200
 MIN_DISTINCT_CHARACTER_COUNT = 5
 
-# The parameters of OWASP's Password Storage Cheat Sheet: 19 MiB, two passes, one lane.
-password_context = CryptContext(
-    schemes=["argon2"],
-    argon2__type="ID",
-    argon2__memory_cost=19 * 1024,
-    argon2__time_cost=2,
-    argon2__parallelism=1,
-)
 # Bounds the memory that a burst of sign-ins takes in one process.
-verification_slots = threading.BoundedSemaphore(4)
+verification_semaphore = threading.BoundedSemaphore(4)
 
 
 def validate_password(password: str, *, login: str) -> None:
@@ -40,16 +34,27 @@ def validate_password(password: str, *, login: str) -> None:
         )
 
 
-def normalize_password(password: str) -> str:
+def encode_password(password: str) -> bytes:
     # Keyboards differ in whether they send "ż" as one code point or two.
-    return unicodedata.normalize("NFC", password)
+    return unicodedata.normalize("NFC", password).encode()
 
 
 def hash_password(password: str) -> str:
-    return str(password_context.hash(normalize_password(password)))
+    """Return a PHC string, which records the salt and the cost: 19 MiB and two passes."""
+    argon2 = Argon2id(
+        salt=secrets.token_bytes(16), length=32, iterations=2, lanes=1, memory_cost=19 * 1024
+    )
+    return argon2.derive_phc_encoded(encode_password(password))
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
-    """A `password_hash` of None fails after the same work, so timing does not reveal logins."""
-    with verification_slots:
-        return bool(password_context.verify(normalize_password(password), password_hash))
+    with verification_semaphore:
+        if password_hash is None:
+            # The same work as a verification, so that response times do not reveal logins.
+            hash_password(password)
+            return False
+        try:
+            Argon2id.verify_phc_encoded(encode_password(password), password_hash)
+        except InvalidKey:
+            return False
+        return True

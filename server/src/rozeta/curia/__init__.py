@@ -1,1 +1,1 @@
-"""Records of the clergy panel."""
+"""What the curia keeps for its priests, and the routes of the clergy panel."""

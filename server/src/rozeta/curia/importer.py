@@ -1,3 +1,100 @@
-from rozeta.imports.importer import AnyImporter
+"""`rozeta import cash`. A row matches by `external_id`."""
 
-IMPORTERS: tuple[AnyImporter, ...] = ()
+from collections.abc import Iterator
+from functools import partial
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, BeforeValidator, Field
+from sqlalchemy import ARRAY, Text, any_, literal, select
+from sqlalchemy.orm import Session
+
+from rozeta.clergy.models import Clergy
+from rozeta.core.database import assign_fields
+from rozeta.core.errors import InvalidInputError
+from rozeta.curia.models import CashEntry, validate_cash_description
+from rozeta.curia.money import convert_to_zloty, parse_grosze
+from rozeta.imports.cells import DateCell
+from rozeta.imports.importer import Importer
+from rozeta.imports.report import ImportReport
+from rozeta.imports.rows import ParsedRows
+from rozeta.parishes.validation import validate_required_text
+
+# Exports name a priest without an external_id by this prefix and his id.
+RECORD_ID_PREFIX = "#"
+
+ExternalIdCell = Annotated[
+    str, AfterValidator(partial(validate_required_text, field="external_id"))
+]
+
+
+class CashRow(BaseModel):
+    external_id: ExternalIdCell = Field(title="Identyfikator")
+    clergy_external_id: str = Field(title="Identyfikator duchownego")
+    date: DateCell = Field(title="Data")
+    description: Annotated[str, AfterValidator(validate_cash_description)] = Field(title="Opis")
+    amount: Annotated[int, BeforeValidator(parse_grosze)] = Field(title="Kwota")
+
+
+def load_clergy_ids(session: Session) -> dict[str, int]:
+    return {
+        external_id or f"{RECORD_ID_PREFIX}{clergy_id}": clergy_id
+        for clergy_id, external_id in session.execute(select(Clergy.id, Clergy.external_id))
+    }
+
+
+def load_entries(session: Session, *, external_ids: list[str]) -> dict[str, CashEntry]:
+    # One array parameter, since IN would exceed PostgreSQL's limit of 65,535 parameters.
+    is_listed = CashEntry.external_id == any_(literal(external_ids, ARRAY(Text)))
+    entries = session.scalars(select(CashEntry).where(is_listed))
+    return {entry.external_id: entry for entry in entries}
+
+
+def apply_rows(session: Session, rows: ParsedRows[CashRow], report: ImportReport) -> None:
+    clergy_ids = load_clergy_ids(session)
+    entries = load_entries(session, external_ids=[row.values.external_id for row in rows.valid])
+    row_numbers: dict[str, int] = {}
+    for row in rows.valid:
+        values = row.values
+        first_number = row_numbers.setdefault(values.external_id, row.number)
+        if first_number != row.number:
+            error = InvalidInputError(
+                f"Row {first_number} has the same external_id.",
+                polish=f"Wiersz {first_number} ma ten sam identyfikator.",
+                field="external_id",
+            )
+            report.errors.append(row.create_issue(error))
+            continue
+        if values.clergy_external_id not in clergy_ids:
+            error = InvalidInputError(
+                "No clergy record has this external_id.",
+                polish="Nie ma duchownego o takim identyfikatorze.",
+                field="clergy_external_id",
+            )
+            report.errors.append(row.create_issue(error))
+            continue
+
+        fields = values.model_dump(exclude={"clergy_external_id"})
+        fields["clergy_id"] = clergy_ids[values.clergy_external_id]
+        entry = entries.get(values.external_id)
+        if entry is None:
+            session.add(CashEntry(**fields))
+        report.add_result(
+            f"{values.external_id}: {values.description}",
+            is_new=entry is None,
+            is_changed=entry is not None and assign_fields(entry, fields),
+        )
+
+
+def export_rows(session: Session) -> Iterator[dict[str, object]]:
+    clergy_keys = {clergy_id: key for key, clergy_id in load_clergy_ids(session).items()}
+    for entry in session.scalars(select(CashEntry).order_by(CashEntry.date, CashEntry.id)):
+        yield {
+            "external_id": entry.external_id,
+            "clergy_external_id": clergy_keys[entry.clergy_id],
+            "date": entry.date,
+            "description": entry.description,
+            "amount": convert_to_zloty(entry.amount),
+        }
+
+
+IMPORTERS = (Importer("cash", "Kasa kurii", CashRow, apply_rows, export_rows),)

@@ -203,6 +203,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_fixed_celebrations")),
     )
     op.create_table(
+        "formation_items",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("place", sa.Text(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_formation_items")),
+    )
+    op.create_table(
         "lectio_prompt_sets",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column(
@@ -227,6 +238,15 @@ def upgrade() -> None:
         sa.Column("resolution", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_lectio_prompt_sets")),
     )
+    op.create_table(
+        "notices",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("posted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_index(op.f("ix_notices_posted_at"), "notices", ["posted_at"], unique=False)
     op.create_table(
         "outbox_mail",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -468,6 +488,19 @@ def upgrade() -> None:
             postgresql_nulls_not_distinct=True,
         ),
     )
+    op.create_table(
+        "retreats",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("place", sa.Text(), nullable=True),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_retreats_date_order")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_retreats")),
+    )
+    op.create_index(op.f("ix_retreats_end_date"), "retreats", ["end_date"], unique=False)
     op.create_table(
         "sacrament_guides",
         sa.Column(
@@ -844,6 +877,45 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_accounts_email"), "accounts", ["email"], unique=False)
     op.create_table(
+        "cash_entries",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("clergy_id", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["clergy_id"],
+            ["clergy.id"],
+            name=op.f("fk_cash_entries_clergy_id"),
+            ondelete="RESTRICT",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_entries")),
+        sa.UniqueConstraint("external_id", name=op.f("uq_cash_entries_external_id")),
+    )
+    op.create_index(
+        op.f("ix_cash_entries_clergy_id_date_id"),
+        "cash_entries",
+        ["clergy_id", "date", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "certificates",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("clergy_id", sa.Integer(), nullable=False),
+        sa.Column("issued_at", sa.Date(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["clergy_id"],
+            ["clergy.id"],
+            name=op.f("fk_certificates_clergy_id"),
+            ondelete="RESTRICT",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_certificates")),
+    )
+    op.create_index(op.f("ix_certificates_clergy_id"), "certificates", ["clergy_id"], unique=False)
+    op.create_table(
         "mass_times",
         sa.Column("parish_id", sa.Integer(), nullable=False),
         sa.Column("weekday", sa.Integer(), nullable=False),
@@ -924,6 +996,20 @@ def upgrade() -> None:
     op.create_index(op.f("ix_mass_times_church_id"), "mass_times", ["church_id"], unique=False)
     op.create_index(op.f("ix_mass_times_parish_id"), "mass_times", ["parish_id"], unique=False)
     op.create_table(
+        "obligations",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("clergy_id", sa.Integer(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("is_done", sa.Boolean(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["clergy_id"], ["clergy.id"], name=op.f("fk_obligations_clergy_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_obligations")),
+    )
+    op.create_index(op.f("ix_obligations_clergy_id"), "obligations", ["clergy_id"], unique=False)
+    op.create_table(
         "override_times",
         sa.Column("override_id", sa.Integer(), nullable=False),
         sa.Column("id", sa.Integer(), nullable=False),
@@ -984,6 +1070,51 @@ def upgrade() -> None:
         op.f("ix_reflections_author_clergy_id"), "reflections", ["author_clergy_id"], unique=False
     )
     op.create_index(op.f("ix_reflections_date"), "reflections", ["date"], unique=False)
+    op.create_table(
+        "retreat_registrations",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("retreat_id", sa.Integer(), nullable=False),
+        sa.Column("clergy_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "none",
+                "registered",
+                "waitlist",
+                name="registrationstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "state IN ('registered', 'waitlist')",
+            name=op.f("ck_retreat_registrations_stored_state"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["clergy_id"],
+            ["clergy.id"],
+            name=op.f("fk_retreat_registrations_clergy_id"),
+            ondelete="RESTRICT",
+        ),
+        sa.ForeignKeyConstraint(
+            ["retreat_id"],
+            ["retreats.id"],
+            name=op.f("fk_retreat_registrations_retreat_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_retreat_registrations")),
+        sa.UniqueConstraint(
+            "retreat_id", "clergy_id", name=op.f("uq_retreat_registrations_retreat_id_clergy_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_retreat_registrations_clergy_id"),
+        "retreat_registrations",
+        ["clergy_id"],
+        unique=False,
+    )
     op.create_table(
         "account_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,1 @@
+"""The template of one Sunday's parish announcements."""
