@@ -22,7 +22,7 @@ class ApnsSender:
         self, *, url: str, private_key: str, key_id: str, team_id: str, bundle_id: str
     ) -> None:
         self._url = url
-        self._private_key = private_key
+        self._private_key = jwt.Key.load(private_key, "ES256")
         self._key_id = key_id
         self._team_id = team_id
         self._bundle_id = bundle_id

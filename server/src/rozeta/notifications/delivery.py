@@ -23,8 +23,10 @@ from rozeta.notifications.types import Platform, PushOutcome, PushRequest, PushR
 
 logger = logging.getLogger(__name__)
 
-# The number of concurrent streams that httpx opens on one HTTP/2 connection.
 BATCH_SIZE = 100
+# httpx stalls until its timeout when several requests wait for the HTTP/2 flow-control window,
+# so the bodies in flight must stay within half of its initial 64 KiB.
+MAX_CONCURRENT_REQUESTS = 25
 # Ends a task run early, so that mail does not wait behind a large audience.
 MAX_BATCH_COUNT = 100
 REQUEST_TIMEOUT_SECONDS = 10
@@ -61,15 +63,19 @@ def dispatch_due_messages(session: Session) -> None:
 
 async def send_due_deliveries(session_factory: SessionFactory, senders: PushSenders) -> None:
     client = httpx.AsyncClient(http1=False, http2=True, timeout=REQUEST_TIMEOUT_SECONDS)
+    request_slots = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
+
+    async def send_in_slot(delivery: PushDelivery) -> PushResult:
+        async with request_slots:
+            return await send_delivery(client, senders, delivery)
+
     async with client:
         for _ in range(MAX_BATCH_COUNT):
             with session_factory.begin() as session:
                 deliveries = lock_due_deliveries(session)
                 if not deliveries:
                     return
-                results = await asyncio.gather(
-                    *(send_delivery(client, senders, delivery) for delivery in deliveries)
-                )
+                results = await asyncio.gather(*map(send_in_slot, deliveries))
                 record_results(session, deliveries, results)
 
 

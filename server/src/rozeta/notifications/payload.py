@@ -4,9 +4,9 @@ import re
 
 from rozeta.notifications.types import PushRequest
 
-# JSON escaping at most doubles these, which leaves over 1,000 bytes for the other fields.
-MAX_TITLE_BYTES = 400
-MAX_BODY_BYTES = 1000
+# More than a phone displays. JSON escaping at most doubles them.
+MAX_TITLE_BYTES = 250
+MAX_BODY_BYTES = 500
 ELLIPSIS = "…"
 
 
