@@ -15,10 +15,11 @@ from rozeta.parishes.models import Church, DayOverride, MassTime, OverrideTime, 
 from rozeta.parishes.recurrence import (
     Recurrence,
     get_schedule_weekday,
+    is_feast,
     is_recurrence_active,
     is_recurrence_confirmed,
 )
-from rozeta.parishes.schemas import MassOccurrence, MassSchedule, ParishDay
+from rozeta.parishes.schemas import Feast, MassOccurrence, MassSchedule, ParishDay
 from rozeta.parishes.types import CELEBRATION_KINDS, ParishDayStatus, ServiceKind
 
 
@@ -135,7 +136,10 @@ def resolve_mass_occurrences(
     )
     overrides = load_overrides(session, parish_filter, start_date, end_date)
 
-    schedule = MassSchedule(start_date=start_date, end_date=end_date, items=[], parish_days=[])
+    feasts = [Feast(date=day.date, name=day.celebration.name) for day in days if is_feast(day)]
+    schedule = MassSchedule(
+        start_date=start_date, end_date=end_date, items=[], parish_days=[], feasts=feasts
+    )
     for day, weekday in zip(days, weekdays, strict=True):
         day_overrides = overrides[day.date]
         weekday_times = {} if weekday is None else weekly_times[weekday]

@@ -13,7 +13,7 @@ from rozeta.liturgical_calendar.service import get_calendar_days, list_calendar_
 from rozeta.liturgical_calendar.types import CalendarDay
 from rozeta.parishes.models import Church, DayOverride, OverrideTime
 from rozeta.parishes.occurrences import resolve_mass_occurrences
-from rozeta.parishes.recurrence import DayPolicy, get_day_policy
+from rozeta.parishes.recurrence import is_feast
 from rozeta.parishes.service import lock_parish, validate_service_time
 from rozeta.parishes.types import CELEBRATION_KINDS, ServiceKind
 
@@ -31,7 +31,7 @@ class OverrideTimeInput:
 def list_feast_days(session: Session, *, start_date: date, end_date: date) -> list[CalendarDay]:
     """Return the days whose hours stay unconfirmed or unpublished until an override exists."""
     days = list_calendar_days(session, start_date=start_date, end_date=end_date)
-    return [day for day in days if get_day_policy(day) is not DayPolicy.REGULAR]
+    return [day for day in days if is_feast(day)]
 
 
 def find_day_override(session: Session, *, parish_id: int, day: date) -> DayOverride | None:

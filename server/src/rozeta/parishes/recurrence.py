@@ -60,6 +60,11 @@ def get_day_policy(day: CalendarDay) -> DayPolicy:
     return DayPolicy.REGULAR
 
 
+def is_feast(day: CalendarDay) -> bool:
+    """Return whether the hours of `day` stay unconfirmed or unpublished without an override."""
+    return get_day_policy(day) is not DayPolicy.REGULAR
+
+
 def get_schedule_weekday(day: CalendarDay) -> int | None:
     """Return the weekday whose weekly times apply on `day`, or None when none do."""
     policy = get_day_policy(day)
@@ -116,4 +121,4 @@ def is_recurrence_confirmed(recurrence: Recurrence, day: CalendarDay) -> bool:
     is_approximate = bool(APPROXIMATE_PERIODS & {recurrence.period, recurrence.excluded_period})
     if is_approximate and day.date.month in TRANSITION_MONTHS:
         return False
-    return get_day_policy(day) is DayPolicy.REGULAR
+    return not is_feast(day)

@@ -79,11 +79,19 @@ class ParishDay(Schema):
     status: ParishDayStatus
 
 
+class Feast(Schema):
+    """A day whose hours each parish has to confirm."""
+
+    date: datetime.date
+    name: str
+
+
 class MassSchedule(Schema):
     start_date: datetime.date
     end_date: datetime.date
     items: list[MassOccurrence]
     parish_days: list[ParishDay]
+    feasts: list[Feast]
 
 
 class Intention(Schema):
