@@ -1,3 +1,16 @@
-export function FakeMapView() {
-  return null;
+import { Pressable, View } from 'react-native';
+
+export function FakeMapView({ pins, onSelectPin }) {
+  return (
+    <View testID="map">
+      {pins.map((pin) => (
+        <Pressable
+          key={pin.id}
+          role="button"
+          aria-label={pin.name}
+          onPress={() => onSelectPin?.(pin.id)}
+        />
+      ))}
+    </View>
+  );
 }

@@ -27,6 +27,8 @@ export const glyphMap = {
   clock: 0xe19a,
   'cloud-slash': 0xe1b6,
   copy: 0xe1ca,
+  'corners-in': 0xe1ce,
+  'corners-out': 0xe1d0,
   'download-simple': 0xe20c,
   drop: 0xe210,
   'envelope-simple': 0xe218,

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useSettingsStore } from '@/services/settings/settingsStore';
@@ -13,6 +14,9 @@ const MAX_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.6,
   cardTitle: 1.8,
 };
+
+/** Multiplies the size of the `isReading` text inside it. */
+export const ReadingScaleContext = createContext(1);
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -35,8 +39,9 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const contextScale = use(ReadingScaleContext);
   const requestedScale = useSettingsStore(
-    ({ textScale, readingScale }) => textScale * (isReading ? readingScale : 1),
+    ({ textScale, readingScale }) => textScale * (isReading ? readingScale * contextScale : 1),
   );
   const scale = Math.min(requestedScale, maxScale ?? Infinity);
   const font = typography[variant];

@@ -37,7 +37,11 @@ def get_updated_at(session: Session, resource: PublicResource) -> datetime:
 
 def mark_changed(session: Session, resources: Iterable[PublicResource | None]) -> None:
     """Increment the revision of each of `resources` when `session` commits."""
-    session.info.setdefault(CHANGED_RESOURCES_KEY, set()).update(filter(None, resources))
+    changed_resources = session.info.setdefault(CHANGED_RESOURCES_KEY, set())
+    changed_resources.update(filter(None, resources))
+    # Streams have no table; they are computed from the parishes and their Mass times.
+    if PublicResource.PARISHES in changed_resources:
+        changed_resources.add(PublicResource.STREAMS)
 
 
 @event.listens_for(Session, "after_flush")

@@ -1,2 +1,3 @@
-export { MyParishScreen } from './screens/MyParishScreen';
+export { MyParishConfessionHours, MyParishContactCard } from './components/MyParishCards';
 export { NextMassCard } from './components/NextMassCard';
+export { MyParishScreen } from './screens/MyParishScreen';

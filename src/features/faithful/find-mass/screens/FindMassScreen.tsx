@@ -1,12 +1,106 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, TabHeader } from '@/components';
+import {
+  IconButton,
+  LabeledButton,
+  ListSkeleton,
+  QueryList,
+  Screen,
+  SearchField,
+  TabHeader,
+} from '@/components';
+import type { TabScreenProps } from '@/types/navigation';
+import { addDays } from '@/utils/dates';
 
-export function FindMassScreen() {
+import { FilterSheet } from '../components/FilterSheet';
+import { MassResultCard } from '../components/MassResultCard';
+import { ResultsHeader } from '../components/ResultsHeader';
+import { useMassFilter } from '../hooks/useMassFilter';
+import { useMassSearch } from '../hooks/useMassSearch';
+import { DEFAULT_FILTER, selectDate } from '../massFilter';
+import { countMasses } from '../massSearch';
+
+export function FindMassScreen(screenProps: TabScreenProps<'FindMass'>) {
   const { t } = useTranslation();
+  const { filter, setFilter } = useMassFilter(screenProps);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // Undefined while the search field is hidden.
+  const [searchTerm, setSearchTerm] = useState<string>();
+  const search = useMassSearch(filter, searchTerm ?? '');
+  const isSearchShown = searchTerm !== undefined;
+  const isTodayOnly = search.dates.every((date) => date === search.now.date);
+
+  const clearFilters = () => {
+    setFilter(DEFAULT_FILTER);
+    setSearchTerm(undefined);
+  };
+  const showTomorrow = () => setFilter(selectDate(filter, addDays(search.now.date, 1)));
+
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.findMass')} />
+      <TabHeader
+        title={t('parishes.findMass.title')}
+        trailing={
+          <IconButton
+            icon={isSearchShown ? 'x' : 'magnifying-glass'}
+            label={t(
+              isSearchShown ? 'parishes.findMass.hideSearch' : 'parishes.findMass.showSearch',
+            )}
+            onPress={() => setSearchTerm(isSearchShown ? undefined : '')}
+          />
+        }
+      />
+      <QueryList
+        // Both can change while the list is scrolled down, and a new key returns it to the top.
+        key={`${filter.date}/${isSearchShown}`}
+        query={search.query}
+        items={search.results}
+        getKey={(result) => result.church.key}
+        renderItem={(result) => <MassResultCard result={result} search={search} />}
+        header={
+          <>
+            {isSearchShown && (
+              <SearchField
+                label={t('parishes.findMass.search')}
+                value={searchTerm}
+                onChange={setSearchTerm}
+              />
+            )}
+            {(search.query.data || filter.date) && (
+              <ResultsHeader
+                filter={filter}
+                search={search}
+                onOpenFilters={() => setIsSheetOpen(true)}
+              />
+            )}
+          </>
+        }
+        footer={
+          isTodayOnly &&
+          search.results.length > 0 && (
+            <LabeledButton
+              variant="outlined"
+              label={t('parishes.findMass.showTomorrow')}
+              onPress={showTomorrow}
+            />
+          )
+        }
+        skeleton={<ListSkeleton thumbnailSize={60} rowCount={7} />}
+        empty={{
+          icon: 'clock',
+          title: t('parishes.findMass.emptyTitle'),
+          message: t('parishes.findMass.emptyMessage'),
+          action: { label: t('parishes.clearFilters'), onPress: clearFilters },
+        }}
+      />
+      <FilterSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        filter={filter}
+        massCount={countMasses(search.results).massCount}
+        onChange={setFilter}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,3 @@
+export { ParishClergy } from './components/ParishClergy';
+export { ClergyDirectoryScreen } from './screens/ClergyDirectoryScreen';
+export { ClergyProfileScreen } from './screens/ClergyProfileScreen';

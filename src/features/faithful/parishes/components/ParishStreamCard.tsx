@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow } from '@/components';
+import { useToday } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
+
+import { formatMassStart } from '../format';
+import { useStreamsQuery } from '../hooks/useStreamsQuery';
+import { LiveBadge } from './LiveBadge';
+
+export function ParishStreamCard({ parishId }: { parishId: number }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { isLargeText } = useLayout();
+  const today = useToday();
+  const stream = useStreamsQuery().data?.find((item) => item.parishId === parishId);
+  const nextStart = stream?.nextMass ? formatMassStart(stream.nextMass, today) : undefined;
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="video-camera"
+        title={t('parishes.streams.massStream')}
+        titleVariant="label"
+        subtitle={stream?.streamLiveNow ? t('parishes.streams.inProgress') : nextStart}
+        trailing={stream?.streamLiveNow && !isLargeText && <LiveBadge />}
+        onPress={() => navigate('StreamPlayer', { parishId })}
+      />
+    </ListGroup>
+  );
+}

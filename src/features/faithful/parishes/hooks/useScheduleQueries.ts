@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { QueryState } from '@/components';
+import { useToday } from '@/hooks/useClock';
+import { listMassOccurrences, type MassOccurrenceList } from '@/services/api/generated';
+import { createPublicQuery } from '@/services/api/publicQuery';
+import { addDays } from '@/utils/dates';
+
+import { combineQueries } from '../queryStates';
+
+/** The whole diocese's hours for today and the next seven days, which every screen shares. */
+export function useWeekScheduleQuery(): QueryState<MassOccurrenceList> {
+  const today = useToday();
+  // The key has no date, so that yesterday's file still serves its remaining days offline.
+  const query = useQuery(
+    createPublicQuery(['parishes', 'week'], (options) =>
+      listMassOccurrences({ from: today, to: addDays(today, 7) }, options),
+    ),
+  );
+  const { data, refetch } = query;
+  const startDate = data?.startDate;
+
+  useEffect(() => {
+    if (startDate && startDate !== today) void refetch({ cancelRefetch: false });
+  }, [startDate, today, refetch]);
+
+  return combineQueries([query], data && data.endDate >= today ? data : undefined);
+}
+
+export function useDayScheduleQuery(date: string, { enabled }: { enabled: boolean }) {
+  return useQuery({
+    ...createPublicQuery(['parishes', 'day', date], (options) =>
+      listMassOccurrences({ from: date, to: date }, options),
+    ),
+    enabled,
+  });
+}

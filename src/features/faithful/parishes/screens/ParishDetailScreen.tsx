@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  HeroScreen,
+  LabeledButton,
+  MessageBanner,
+  ScreenFooter,
+  ScreenHeader,
+  useQueryContent,
+} from '@/components';
+import { ParishClergy } from '@/features/faithful/clergy-directory';
+import type { RootScreenProps } from '@/types/navigation';
+
+import { AddressCard } from '../components/AddressCard';
+import { ContactActions } from '../components/ContactActions';
+import { ParishFallbackScreen } from '../components/ParishFallbackScreen';
+import { getHeroColor, ParishHero } from '../components/ParishHero';
+import { ParishOffice } from '../components/ParishOffice';
+import { ParishSchedule } from '../components/ParishSchedule';
+import { ParishSkeleton } from '../components/ParishSkeleton';
+import { ParishStreamCard } from '../components/ParishStreamCard';
+import { useParishQuery } from '../hooks/useParishQueries';
+import { useParishRefresh } from '../hooks/useParishRefresh';
+import { setMyParishId, useMyParishId } from '../myParishStore';
+
+function MyParishFooter({ parishId }: { parishId: number }) {
+  const { t } = useTranslation();
+  const isMyParish = useMyParishId() === parishId;
+
+  return (
+    <ScreenFooter>
+      {isMyParish ? (
+        <MessageBanner tone="success" title={t('parishes.detail.isMyParish')} />
+      ) : (
+        <LabeledButton
+          icon="church"
+          isIconFilled
+          label={t('parishes.detail.setMyParish')}
+          onPress={() => setMyParishId(parishId)}
+        />
+      )}
+    </ScreenFooter>
+  );
+}
+
+export function ParishDetailScreen({ route }: RootScreenProps<'ParishDetail'>) {
+  const { t } = useTranslation();
+  const refreshParish = useParishRefresh();
+  const query = useParishQuery(route.params.parishId);
+  const { data: parish, fallback } = useQueryContent({ query, skeleton: <ParishSkeleton /> });
+  if (!parish)
+    return <ParishFallbackScreen title={t('parishes.detail.title')} fallback={fallback} />;
+
+  const deanery = parish.deanery && t('parishes.detail.deanery', { name: parish.deanery });
+  const subtitle = [parish.town !== parish.deanery && parish.town, deanery]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <HeroScreen
+      hero={<ParishHero parish={parish} subtitle={subtitle} header={<ScreenHeader />} />}
+      statusBarColor={getHeroColor(parish.id)}
+      onRefresh={refreshParish}
+      footer={<MyParishFooter parishId={parish.id} />}
+    >
+      <ContactActions parish={parish} />
+      <ParishSchedule parish={parish} />
+      {parish.streamUrl ? <ParishStreamCard parishId={parish.id} /> : null}
+      <AddressCard parish={parish} />
+      <ParishOffice parish={parish} />
+      <ParishClergy parishId={parish.id} />
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,2 @@
+export { StreamPlayerScreen } from './screens/StreamPlayerScreen';
+export { StreamsScreen } from './screens/StreamsScreen';

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  IconButton,
+  LabeledButton,
+  ListGroup,
+  openLink,
+  Screen,
+  ScreenFooter,
+  ScreenHeader,
+  ScreenScroll,
+  StateView,
+  useQueryContent,
+} from '@/components';
+import {
+  ParishFallbackScreen,
+  ParishSkeleton,
+  SickCallRow,
+  useParishQuery,
+} from '@/features/faithful/parishes';
+import { useWakeLock } from '@/hooks/useWakeLock';
+import { spacing } from '@/theme';
+import type { RootScreenProps } from '@/types/navigation';
+
+import { StreamIntentions } from '../components/StreamIntentions';
+import { StreamPlayer } from '../components/StreamPlayer';
+import { StreamReadings } from '../components/StreamReadings';
+
+export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
+  const { t } = useTranslation();
+  const [playerState, setPlayerState] = useState<'inline' | 'expanded' | 'failed'>('inline');
+  const query = useParishQuery(route.params.parishId);
+  const { data: parish, fallback } = useQueryContent({ query, skeleton: <ParishSkeleton /> });
+  useWakeLock();
+  if (!parish?.streamUrl)
+    return <ParishFallbackScreen title={t('parishes.streams.massStream')} fallback={fallback} />;
+
+  const { streamUrl } = parish;
+  const sickCallPhone = parish.sickCallPhone ?? parish.phone;
+  const hasFailed = playerState === 'failed';
+  const isExpanded = playerState === 'expanded';
+  const browserAction = {
+    icon: 'arrow-square-out',
+    label: t('parishes.streams.openInBrowser'),
+    onPress: () => openLink(streamUrl),
+  } as const;
+  const browserButton = <LabeledButton variant="outlined" size="small" {...browserAction} />;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={parish.name}
+        trailing={
+          !hasFailed && (
+            <IconButton
+              icon={isExpanded ? 'corners-in' : 'corners-out'}
+              label={t(
+                isExpanded ? 'parishes.streams.exitFullScreen' : 'parishes.streams.fullScreen',
+              )}
+              onPress={() => setPlayerState(isExpanded ? 'inline' : 'expanded')}
+            />
+          )
+        }
+      />
+      {!hasFailed && (
+        <StreamPlayer
+          streamUrl={streamUrl}
+          isExpanded={isExpanded}
+          onFailure={() => setPlayerState('failed')}
+        />
+      )}
+      {isExpanded ? (
+        <ScreenFooter>{browserButton}</ScreenFooter>
+      ) : (
+        <ScreenScroll>
+          {hasFailed ? (
+            <StateView
+              icon="video-camera-slash"
+              title={t('parishes.streams.unavailableTitle')}
+              message={t('parishes.streams.unavailableMessage')}
+              action={{
+                icon: 'arrow-clockwise',
+                label: t('common.retry'),
+                onPress: () => setPlayerState('inline'),
+              }}
+              secondaryAction={browserAction}
+            />
+          ) : (
+            <View style={styles.browserButton}>{browserButton}</View>
+          )}
+          <StreamIntentions parishId={parish.id} />
+          {sickCallPhone ? (
+            <ListGroup>
+              <SickCallRow phone={sickCallPhone} />
+            </ListGroup>
+          ) : null}
+          <StreamReadings />
+        </ScreenScroll>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ browserButton: { marginTop: spacing.sm } });
