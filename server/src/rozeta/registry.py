@@ -15,7 +15,6 @@ import rozeta.parishes.models
 import rozeta.usage.models  # noqa: F401
 from rozeta.accounts.router import router as accounts_router
 from rozeta.clergy.importer import IMPORTERS as CLERGY_IMPORTERS
-from rozeta.clergy.router import router as clergy_router
 from rozeta.core.health import router as health_router
 from rozeta.curia.importer import IMPORTERS as CURIA_IMPORTERS
 from rozeta.curia.router import router as curia_router
@@ -38,7 +37,6 @@ ROUTERS = (
     news_router,
     usage_router,
     events_router,
-    clergy_router,
     guides_router,
     diocese_router,
     notifications_router,

@@ -10,6 +10,7 @@ from aiosmtpd.controller import Controller
 from sqlalchemy import select
 
 from rozeta.accounts.password_links import send_invitation
+from rozeta.core.clock import get_now
 from rozeta.core.mail import MailSettings, create_smtp_sender
 from rozeta.core.outbox import OutboxMail, deliver_pending_mail
 from tests.factories.clergy import ClergyFactory
@@ -100,7 +101,7 @@ def test_link_works_once_under_concurrent_use(client, invitation_path):
 
 
 def test_invitation_expires_after_seven_days(client, invitation_path, time_machine):
-    time_machine.shift(timedelta(days=7, seconds=1))
+    time_machine.move_to(get_now() + timedelta(days=7, seconds=1))
 
     assert client.get(invitation_path).status_code == 410
 
@@ -108,7 +109,7 @@ def test_invitation_expires_after_seven_days(client, invitation_path, time_machi
 def test_reset_link_expires_after_one_hour(client, session, priest_account, time_machine):
     request_reset(client)
 
-    time_machine.shift(timedelta(hours=1, seconds=1))
+    time_machine.move_to(get_now() + timedelta(hours=1, seconds=1))
 
     assert client.get(list_link_paths(session)[0]).status_code == 410
 

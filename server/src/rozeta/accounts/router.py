@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Request
 
-from rozeta.accounts import password_links, password_page, sessions
+from rozeta.accounts import clergy_directory, password_links, password_page, sessions
 from rozeta.accounts.dependencies import CurrentCaller, NoStoreRoute, get_client_address
 from rozeta.accounts.models import SessionKind
 from rozeta.accounts.schemas import ClergySession, Credentials, PasswordResetRequest, Profile
@@ -11,6 +11,7 @@ from rozeta.core.dependencies import AppSettings, Database
 
 router = APIRouter(tags=["accounts"], route_class=NoStoreRoute)
 router.include_router(password_page.router)
+router.include_router(clergy_directory.router)
 
 
 @router.post("/auth/login")

@@ -1,10 +1,11 @@
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from rozeta.accounts.passwords import MAX_PASSWORD_LENGTH
-from rozeta.core.schemas import Schema
+from rozeta.clergy.schemas import Clergy
+from rozeta.core.schemas import ItemList, Schema
 
 Login = Annotated[str, Field(max_length=254, pattern=r"^[^\x00]*$")]
 
@@ -29,3 +30,16 @@ class Profile(Schema):
     login: str
     name: str
     parish_id: int | None
+
+
+class ClergyContact(Clergy):
+    """The `phone` and `email` keys are present only for a clergy session."""
+
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
+    phone: str | None = None
+    email: str | None = None
+
+
+class ClergyList(ItemList[ClergyContact]):
+    pass

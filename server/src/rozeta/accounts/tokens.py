@@ -12,16 +12,20 @@ ALGORITHM = "HS256"
 AUDIENCE = "rozeta-app"
 
 
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(record: AccountSession, *, secret_key: SecretStr) -> str:
     claims = {"jti": str(record.id), "aud": AUDIENCE, "exp": record.expires_at}
-    return jwt.encode(claims, secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret_key), ALGORITHM)
 
 
 def decode_session_id(token: str, *, secret_key: SecretStr) -> uuid.UUID:
     try:
         claims = jwt.decode(
             token,
-            secret_key.get_secret_value(),
+            load_signing_key(secret_key),
             algorithms=[ALGORITHM],
             audience=AUDIENCE,
             options={"require": ["jti", "exp"]},

@@ -1,5 +1,5 @@
 from rozeta.clergy.types import ClergyRole
-from rozeta.core.schemas import ItemList, Schema
+from rozeta.core.schemas import Schema
 
 
 class Clergy(Schema):
@@ -15,7 +15,3 @@ class Clergy(Schema):
     photo_url: str | None
     bio: str | None
     name_day: str
-
-
-class ClergyList(ItemList[Clergy]):
-    pass

@@ -5,8 +5,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
 from rozeta.clergy.models import Clergy
+from rozeta.clergy.service import convert_clergy
 from rozeta.core.clock import iterate_dates
-from rozeta.core.storage import get_media_url
 from rozeta.core.text import fold_text
 from rozeta.curia.schemas import NameDay
 
@@ -25,16 +25,7 @@ def list_name_days(session: Session, *, start_date: date) -> list[NameDay]:
     dates = map_name_days(start_date)
     query = select(Clergy).where(Clergy.name_day.in_(dates)).options(joinedload(Clergy.parish))
     name_days = [
-        NameDay(
-            clergy_id=clergy.id,
-            date=dates[clergy.name_day],
-            name=clergy.name,
-            name_day=clergy.name_day,
-            title=clergy.title,
-            town=clergy.parish.town if clergy.parish else None,
-            photo_url=clergy.photo_file_name and get_media_url(clergy.photo_file_name),
-            phone=clergy.phone,
-        )
+        NameDay(**dict(convert_clergy(clergy)), date=dates[clergy.name_day], phone=clergy.phone)
         for clergy in session.scalars(query)
     ]
-    return sorted(name_days, key=lambda item: (item.date, fold_text(item.name), item.clergy_id))
+    return sorted(name_days, key=lambda item: (item.date, fold_text(item.name), item.id))

@@ -3,6 +3,7 @@ from typing import Literal
 
 from pydantic import Field
 
+from rozeta.clergy.schemas import Clergy
 from rozeta.core.schemas import ItemList, ItemPage, Schema
 from rozeta.curia.types import FormationKind, ObligationState, RegistrationState
 
@@ -87,14 +88,8 @@ class NoticePage(ItemPage[Notice]):
     pass
 
 
-class NameDay(Schema):
-    clergy_id: int
+class NameDay(Clergy):
     date: datetime.date
-    name: str
-    name_day: str
-    title: str
-    town: str | None
-    photo_url: str | None
     phone: str | None
 
 

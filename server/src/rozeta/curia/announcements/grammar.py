@@ -27,6 +27,7 @@ GENITIVE_PREFIXES = {
     "Błogosławionych": "błogosławionych",
     "Najświętszego": "Najświętszego",
     "Najświętszej": "Najświętszej",
+    "Niepokalanego": "Niepokalanego",
     "NMP": "NMP",
     "Matki": "Matki",
     "Jezusa": "Jezusa",

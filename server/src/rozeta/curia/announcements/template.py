@@ -4,7 +4,9 @@ from sqlalchemy.orm import Session
 
 from rozeta.core.errors import InvalidInputError
 from rozeta.curia.announcements import calendar_items
+from rozeta.curia.announcements.event_items import announce_events
 from rozeta.curia.announcements.grammar import format_celebration
+from rozeta.curia.announcements.schedule_items import announce_changed_hours
 from rozeta.curia.schemas import AnnouncementTemplate
 from rozeta.liturgical_calendar.service import list_calendar_days
 
@@ -27,6 +29,8 @@ def build_announcement_template(
         *calendar_items.announce_customs(week),
         *calendar_items.announce_fasts(week),
         *calendar_items.announce_first_weekdays(week),
+        *announce_changed_hours(session, days=days, parish_id=parish_id),
+        *announce_events(session, sunday=sunday),
         calendar_items.announce_next_sunday(next_sunday),
     ]
     paragraphs = [f"{number}. {item}" for number, item in enumerate(items, start=1)]
