@@ -54,6 +54,7 @@ def format_cell(value: object) -> str:
             # A spreadsheet keeps 15 significant digits; further ones are binary rounding noise.
             return f"{value:.15g}"
     text = INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", str(value)))
+    text = text.replace("\N{NO-BREAK SPACE}", " ")
     return FORMULA_ESCAPE.sub("", "\n".join(text.strip().splitlines()))
 
 
