@@ -100,4 +100,5 @@ class NameDayList(ItemList[NameDay]):
 class AnnouncementTemplate(Schema):
     date: datetime.date
     title: str
+    subtitle: str
     body: str

@@ -3,6 +3,7 @@ from datetime import date, timedelta
 from sqlalchemy.orm import Session
 
 from rozeta.core.errors import InvalidInputError
+from rozeta.core.text import format_day_month
 from rozeta.curia.announcements import calendar_items
 from rozeta.curia.announcements.event_items import announce_events
 from rozeta.curia.announcements.grammar import format_celebration
@@ -38,5 +39,6 @@ def build_announcement_template(
     return AnnouncementTemplate(
         date=sunday,
         title=title[0].upper() + title[1:],
+        subtitle=f"Ogłoszenia parafialne, {format_day_month(sunday)} {sunday.year} r.",
         body="\n\n".join([*paragraphs, CLOSING_WISH]),
     )
