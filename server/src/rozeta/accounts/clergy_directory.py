@@ -2,8 +2,8 @@
 
 from fastapi import APIRouter
 
+from rozeta.accounts import schemas
 from rozeta.accounts.dependencies import OptionalCaller
-from rozeta.accounts.schemas import ClergyContact, ClergyList
 from rozeta.clergy.models import Clergy
 from rozeta.clergy.service import convert_clergy, load_clergy
 from rozeta.core.cached_route import CachedRoute
@@ -15,16 +15,16 @@ from rozeta.core.revisions import get_updated_at
 router = APIRouter(route_class=CachedRoute)
 
 
-def convert_contact(record: Clergy, *, is_authenticated: bool) -> ClergyContact:
+def convert_contact(record: Clergy, *, is_authenticated: bool) -> schemas.Clergy:
     private_fields = {"phone": record.phone, "email": record.email} if is_authenticated else {}
-    return ClergyContact(**dict(convert_clergy(record)), **private_fields)
+    return schemas.Clergy(**dict(convert_clergy(record)), **private_fields)
 
 
 # The empty security requirement marks the token as optional.
 @router.get("/clergy", response_model_exclude_unset=True, openapi_extra={"security": [{}]})
-def list_clergy(database: Database, caller: OptionalCaller) -> ClergyList:
+def list_clergy(database: Database, caller: OptionalCaller) -> schemas.ClergyList:
     with database() as session:
-        return ClergyList(
+        return schemas.ClergyList(
             items=[
                 convert_contact(record, is_authenticated=caller is not None)
                 for record in load_clergy(session)

@@ -4,7 +4,7 @@ from typing import Annotated
 from pydantic import ConfigDict, Field
 
 from rozeta.accounts.passwords import MAX_PASSWORD_LENGTH
-from rozeta.clergy.schemas import Clergy
+from rozeta.clergy.schemas import Clergy as PublicClergy
 from rozeta.core.schemas import ItemList, Schema
 
 Login = Annotated[str, Field(max_length=254, pattern=r"^[^\x00]*$")]
@@ -32,7 +32,7 @@ class Profile(Schema):
     parish_id: int | None
 
 
-class ClergyContact(Clergy):
+class Clergy(PublicClergy):
     """The `phone` and `email` keys are present only for a clergy session."""
 
     model_config = ConfigDict(json_schema_serialization_defaults_required=False)
@@ -41,5 +41,5 @@ class ClergyContact(Clergy):
     email: str | None = None
 
 
-class ClergyList(ItemList[ClergyContact]):
+class ClergyList(ItemList[Clergy]):
     pass
