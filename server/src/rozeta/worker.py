@@ -7,6 +7,7 @@ in PostgreSQL, so losing Redis or a worker delays delivery and loses nothing.
 import logging
 
 from celery import Celery
+from celery.beat import EmbeddedService
 from pydantic import PositiveFloat, PositiveInt
 
 from rozeta.core.database import SessionFactory, create_database_engine, create_session_factory
@@ -17,7 +18,7 @@ from rozeta.notifications.senders import PushSettings, create_push_senders
 
 DELIVERY_TASK_NAMES = ("deliver_mail", "deliver_push")
 PURGE_INTERVAL_SECONDS = 3600
-# Drops the triggers that accumulate while every worker process is busy.
+# Drops the triggers that accumulate while every worker thread is busy.
 TRIGGER_LIFETIME_SECONDS = 120
 
 
@@ -52,8 +53,9 @@ def create_worker(
 
 def run_worker(settings: WorkerSettings) -> None:
     """Run the worker with its scheduler until it is stopped. Several may run at once."""
+    engine = create_database_engine(settings.database_url, pool_size=settings.worker_concurrency)
     worker = create_worker(
-        create_session_factory(create_database_engine(settings.database_url, pool_size=1)),
+        create_session_factory(engine),
         send_mail=create_smtp_sender(settings),
         push_senders=create_push_senders(settings),
     )
@@ -74,4 +76,6 @@ def run_worker(settings: WorkerSettings) -> None:
     )
     # httpx logs request URLs at INFO, and an APNs URL contains the device token.
     logging.getLogger("httpx").setLevel(logging.WARNING)
-    worker.worker_main(["worker", "--beat", "--without-gossip", "--without-mingle"])
+    # Threads for the scheduler and the tasks need under half the memory of forked processes.
+    EmbeddedService(worker, thread=True).start()
+    worker.worker_main(["worker", "--pool=threads", "--without-gossip", "--without-mingle"])

@@ -8,6 +8,7 @@ from rozeta.core.clock import get_now
 from rozeta.core.dependencies import AppContext
 from rozeta.core.resources import PublicResource
 from rozeta.news.service import get_last_publication_time
+from rozeta.parishes.streams import list_streams
 
 ResourceState = Mapping[PublicResource, object]
 
@@ -33,6 +34,9 @@ class ChangeDetector:
         if minute != self._minute:
             clock_state = await asyncio.to_thread(self._read_clock_state, minute)
         changes = find_differences(self._revisions, revisions)
+        if PublicResource.PARISHES in changes:
+            # Streams are derived from the parishes' schedules and overrides.
+            changes.add(PublicResource.STREAMS)
         changes |= find_differences(self._clock_state, clock_state)
         self._revisions, self._clock_state, self._minute = revisions, clock_state, minute
         return changes
@@ -41,4 +45,5 @@ class ChangeDetector:
         with self._context.session_factory() as session:
             return {
                 PublicResource.ARTICLES: get_last_publication_time(session, instant=instant),
+                PublicResource.STREAMS: list_streams(session, now=instant),
             }
