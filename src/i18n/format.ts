@@ -24,6 +24,21 @@ export function formatDate(date: string, format: DateFormat): string {
   return dayjs.utc(date).locale(i18n.language).format(DATE_FORMATS[format]);
 }
 
+/** Gives "22–25 lutego" within one month, and "30 lipca – 2 sierpnia" across months. */
+export function formatDateRange({
+  startDate,
+  endDate,
+}: {
+  startDate: string;
+  endDate: string;
+}): string {
+  const end = formatDate(endDate, 'dayMonth');
+  if (startDate === endDate) return end;
+  return startDate.slice(0, 7) === endDate.slice(0, 7)
+    ? `${formatDate(startDate, 'day')}–${end}`
+    : `${formatDate(startDate, 'dayMonth')} – ${end}`;
+}
+
 /** Names yesterday, today and tomorrow; other dates take `format`, or the year when it differs. */
 export function formatRelativeDate(date: string, today: string, format?: DateFormat): string {
   if (date === today) return i18n.t('common.today');

@@ -1,3 +1,3 @@
 export function createFakeCalendarService() {
-  return {};
+  return { addEvent: jest.fn(async () => 'saved') };
 }

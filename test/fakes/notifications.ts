@@ -1,3 +1,14 @@
 export function createFakeNotificationService() {
-  return {};
+  const service = {
+    getPermission: jest.fn(async () => 'requestable'),
+    requestPermission: jest.fn(async () => {
+      service.getPermission.mockResolvedValue('granted');
+      return 'granted';
+    }),
+    openSettings: jest.fn(async () => undefined),
+    getToken: jest.fn(async () => 'token-1'),
+    addTokenListener: jest.fn(() => jest.fn()),
+    addTapListener: jest.fn(() => jest.fn()),
+  };
+  return service;
 }

@@ -6,6 +6,7 @@ from starlette.websockets import WebSocketDisconnect
 
 from rozeta.live import hub
 from tests.factories.news import ArticleFactory, EventFactory
+from tests.factories.parishes import MassTimeFactory, ParishFactory
 
 
 def test_write_is_announced_to_every_socket(client):
@@ -32,6 +33,25 @@ def test_scheduled_article_is_announced_at_its_time(client):
         clock.shift(60)
 
         assert socket.receive_json() == {"resources": ["articles"]}
+
+
+def test_stream_is_announced_when_it_goes_live(client):
+    parish = ParishFactory(stream_url="https://stream.example.org")
+    MassTimeFactory(parish=parish, weekday=3, time="18:00", is_streamed=True)
+    with (
+        time_machine.travel(datetime(2027, 2, 3, 16, 54, tzinfo=UTC)) as clock,
+        client.websocket_connect("/live") as socket,
+    ):
+        clock.shift(60)
+
+        assert socket.receive_json() == {"resources": ["streams"]}
+
+
+def test_parish_write_also_announces_streams(client):
+    with client.websocket_connect("/live") as socket:
+        ParishFactory()
+
+        assert socket.receive_json() == {"resources": ["parishes", "streams"]}
 
 
 def test_client_message_closes_the_socket(client):

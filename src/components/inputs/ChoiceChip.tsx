@@ -6,6 +6,7 @@ import { createStyles, radius, sizes, spacing } from '@/theme';
 import { AppPressable } from '../buttons/AppPressable';
 import { Icon, type IconName } from '../icons/Icon';
 import { AppText } from '../text/AppText';
+import type { ChoiceProps } from './SegmentedControl';
 
 interface ChoiceChipProps {
   label: string;
@@ -43,6 +44,24 @@ export function ChoiceChip({
 
 export function ChipGroup({ children }: { children: ReactNode }) {
   return <View style={useStyles().group}>{children}</View>;
+}
+
+/** Wrapping chips, of which exactly one is selected. */
+export function FilterChips<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ChipGroup>
+        {options.map((option) => (
+          <ChoiceChip
+            key={String(option.value)}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ChipGroup>
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

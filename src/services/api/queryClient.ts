@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import type { FileService } from '@/services/device/files';
 
+import { trimPersistedPages } from './pagedQuery';
 import { PUBLIC_QUERY_KEY } from './publicQuery';
 import { createQueryStorage } from './queryCacheFiles';
 
@@ -39,6 +40,8 @@ export function createQueryClient(files: FileService): QueryClient {
   });
   const { persisterFn } = experimental_createQueryPersister({
     storage: createQueryStorage(files),
+    serialize: ({ state, ...query }) =>
+      JSON.stringify({ ...query, state: { ...state, data: trimPersistedPages(state.data) } }),
     maxAge: Infinity,
     refetchOnRestore: 'always',
   });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AppText,
   ControlRow,
   LabeledButton,
   ListGroup,
@@ -10,15 +11,20 @@ import {
   ScreenScroll,
   TabHeader,
 } from '@/components';
+import { useSavedArticleCount } from '@/features/faithful/news';
+
+import { PictureCards } from '../components/PictureCards';
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const savedCount = useSavedArticleCount();
 
   return (
     <Screen>
       <TabHeader title={t('common.more.title')} />
       <ScreenScroll>
+        <PictureCards />
         <ListGroup>
           <ListRow
             icon="drop"
@@ -51,6 +57,7 @@ export function MoreScreen() {
           <ListRow
             icon="star"
             title={t('common.more.saved')}
+            trailing={savedCount > 0 && <AppText color="textSecondary">{savedCount}</AppText>}
             onPress={() => navigate('SavedArticles')}
           />
         </ListGroup>

@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { LabeledButton, openDirections, showErrorToast, showToast } from '@/components';
+import type { DiocesanEvent } from '@/services/api/generated';
+import { useDeviceServices } from '@/services/device/DeviceServicesContext';
+
+export function EventActions({ event }: { event: DiocesanEvent }) {
+  const { t } = useTranslation();
+  const { calendar } = useDeviceServices();
+  const { lat, lng, place } = event;
+  const calendarMutation = useMutation({
+    mutationFn: () =>
+      calendar.addEvent({
+        title: event.title,
+        startDate: new Date(event.start),
+        endDate: new Date(event.end),
+        location: place,
+        notes: event.description,
+      }),
+    onSuccess: (result) => {
+      if (result === 'saved') showToast(t('news.events.calendarSaved'));
+      if (result === 'denied') showErrorToast(t('news.events.calendarDenied'));
+    },
+    onError: () => showErrorToast(t('news.events.calendarFailed')),
+  });
+
+  return (
+    <>
+      <LabeledButton
+        icon="calendar-plus"
+        label={t('news.events.addToCalendar')}
+        isLoading={calendarMutation.isPending}
+        onPress={() => calendarMutation.mutate()}
+      />
+      <LabeledButton
+        variant="outlined"
+        icon="navigation-arrow"
+        label={t('news.events.navigate')}
+        onPress={() => openDirections(lat !== null && lng !== null ? { lat, lng } : place)}
+      />
+    </>
+  );
+}

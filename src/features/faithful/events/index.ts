@@ -1,0 +1,2 @@
+export { EventDetailScreen } from './screens/EventDetailScreen';
+export { EventsScreen } from './screens/EventsScreen';

@@ -1,0 +1,60 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { apiMock, createList } from '@test/apiMock';
+import { setNow } from '@test/clock';
+import { createEvent } from '@test/factories/news';
+import { renderScreen } from '@test/renderScreen';
+
+import { EventsScreen } from './EventsScreen';
+
+beforeEach(async () => {
+  setNow('2027-02-05T18:00:00Z');
+  const events = [
+    createEvent({
+      id: 1,
+      title: 'Koncert',
+      start: '2027-02-01T18:00:00Z',
+      end: '2027-02-01T19:00:00Z',
+    }),
+    createEvent(),
+    createEvent({
+      id: 9,
+      title: 'Wilno',
+      type: 'pilgrimage',
+      start: '2027-03-01T05:00:00Z',
+      end: '2027-03-04T20:00:00Z',
+    }),
+  ];
+  apiMock.onGet('/events').reply(200, createList(events));
+  await renderScreen(EventsScreen);
+  await screen.findByText('Wilno');
+});
+
+test('the list omits an event that has ended', () => {
+  expect(screen.queryByText('Koncert')).toBeNull();
+});
+
+test('the list marks an event that is in progress', () => {
+  expect(screen.getByRole('button', { name: /Rekolekcje.*In progress/ })).toBeOnTheScreen();
+});
+
+test('the type filter hides other types', async () => {
+  await fireEvent.press(screen.getByRole('radio', { name: 'Retreat' }));
+
+  expect(screen.queryByText('Wilno')).toBeNull();
+  expect(screen.getByText('Rekolekcje dla małżeństw')).toBeOnTheScreen();
+});
+
+test('the calendar marks every day of a multi-day event', async () => {
+  await fireEvent.press(screen.getByRole('radio', { name: 'Calendar' }));
+
+  expect(screen.getAllByRole('radio', { name: /, [4-8] February, 1 event$/ })).toHaveLength(3);
+});
+
+test('a past month is requested by its dates', async () => {
+  await fireEvent.press(screen.getByRole('radio', { name: 'Calendar' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Previous month' }));
+  await screen.findByText('No events on this day');
+
+  expect(apiMock.history.get.at(-1).params).toEqual({ from: '2027-01-01', to: '2027-01-31' });
+});

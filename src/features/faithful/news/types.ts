@@ -1,0 +1,3 @@
+import type { Article } from '@/services/api/generated';
+
+export type ArticleSummary = Omit<Article, 'body' | 'lead'>;

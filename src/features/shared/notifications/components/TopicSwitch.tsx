@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast, SwitchRow, type IconName } from '@/components';
+import { useDeviceServices } from '@/services/device/DeviceServicesContext';
+
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { setTopicEnabled, SUBSCRIPTION_SCOPE, useSubscriptionStore } from '../subscription';
+
+interface TopicSwitchProps {
+  topic: string;
+  title: string;
+  icon: IconName;
+}
+
+export function TopicSwitch({ topic, ...rowProps }: TopicSwitchProps) {
+  const { t } = useTranslation();
+  const { notifications } = useDeviceServices();
+  const { isDenied, requestPermission } = useNotificationPermission();
+  const isSubscribed = useSubscriptionStore(({ topics }) => topics.includes(topic));
+  const mutation = useMutation({
+    scope: SUBSCRIPTION_SCOPE,
+    mutationFn: async (isEnabled: boolean) => {
+      if (isEnabled && !(await requestPermission())) return;
+      await setTopicEnabled(notifications, topic, isEnabled);
+    },
+    onError: () => showErrorToast(t('settings.notifications.failed')),
+  });
+  const isEnabled = mutation.isPending ? mutation.variables : isSubscribed;
+
+  return (
+    <SwitchRow
+      {...rowProps}
+      value={isEnabled && !isDenied}
+      disabled={isDenied}
+      onChange={mutation.mutate}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  AppText,
+  callPhone,
+  composeEmail,
+  GradientSurface,
+  ListGroup,
+  ListRow,
+  openDirections,
+  openLink,
+  RadiantRose,
+  StateView,
+} from '@/components';
+import type { DioceseProfile } from '@/services/api/generated';
+import { radius, spacing } from '@/theme';
+
+const CONTACT_ROWS = [
+  { field: 'address', icon: 'map-pin', openValue: openDirections },
+  { field: 'officeHours', icon: 'clock', openValue: undefined },
+  { field: 'phone', icon: 'phone', openValue: callPhone },
+  { field: 'email', icon: 'envelope-simple', openValue: composeEmail },
+  { field: 'website', icon: 'globe', openValue: openLink },
+] as const;
+
+export function DioceseDetails({ diocese }: { diocese: DioceseProfile }) {
+  const { t } = useTranslation();
+
+  if (!diocese.name) {
+    return (
+      <StateView
+        icon="church"
+        title={t('settings.diocese.emptyTitle')}
+        message={t('settings.diocese.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <GradientSurface style={styles.banner}>
+        <RadiantRose size={132} />
+        <AppText role="heading" variant="headline" color="onBrand" align="center">
+          {diocese.name}
+        </AppText>
+      </GradientSurface>
+      <ListGroup>
+        {CONTACT_ROWS.map(({ field, icon, openValue }) => {
+          const value = diocese[field];
+          if (!value) return null;
+          return (
+            <ListRow
+              key={field}
+              icon={icon}
+              overline={t(`settings.diocese.${field}`)}
+              title={value.replace(/^https?:\/\//, '')}
+              onPress={openValue && (() => openValue(value))}
+            />
+          );
+        })}
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { alignItems: 'center', gap: spacing.lg, padding: 20, borderRadius: radius.card },
+});

@@ -1,0 +1,25 @@
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
+
+import { calendarService } from './calendar';
+
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(),
+}));
+
+test.each([
+  { version: '17.0', granted: false, action: 'saved', expected: 'saved' },
+  { version: '17.0', granted: false, action: 'canceled', expected: 'closed' },
+  { version: '16.4', granted: true, action: 'saved', expected: 'saved' },
+  { version: '16.4', granted: false, action: 'saved', expected: 'denied' },
+])(
+  'iOS $version with granted=$granted and action=$action gives $expected',
+  async ({ version, granted, action, expected }) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+    requestCalendarPermissionsAsync.mockResolvedValue({ granted });
+    createEventInCalendarAsync.mockResolvedValue({ action });
+
+    expect(await calendarService.addEvent({ title: 'Rekolekcje' })).toBe(expected);
+  },
+);
