@@ -12,22 +12,34 @@ import { AppText } from '../text/AppText';
 interface DateStepperProps {
   date: string;
   caption?: string;
+  stepDayCount?: number;
+  previousLabel?: string;
+  nextLabel?: string;
   onChange: (date: string) => void;
 }
 
-export function DateStepper({ date, caption, onChange }: DateStepperProps) {
+export function DateStepper({
+  date,
+  caption,
+  stepDayCount = 1,
+  previousLabel,
+  nextLabel,
+  onChange,
+}: DateStepperProps) {
   const { t } = useTranslation();
   const year = date.slice(0, 4);
   const yearSuffix = useToday().startsWith(year) ? '' : ` ${year}`;
+  const previousDate = addDays(date, -stepDayCount);
+  const nextDate = addDays(date, stepDayCount);
 
   return (
     <View style={styles.row}>
       <IconButton
         variant="plain"
         icon="caret-left"
-        label={t('liturgy.readings.previousDay')}
-        disabled={date <= MIN_DATE}
-        onPress={() => onChange(addDays(date, -1))}
+        label={previousLabel ?? t('liturgy.readings.previousDay')}
+        disabled={previousDate < MIN_DATE}
+        onPress={() => onChange(previousDate)}
       />
       <View aria-live="polite" style={styles.text}>
         <AppText variant="cardTitle" align="center" maxScale={1.4}>
@@ -42,9 +54,9 @@ export function DateStepper({ date, caption, onChange }: DateStepperProps) {
       <IconButton
         variant="plain"
         icon="caret-right"
-        label={t('liturgy.readings.nextDay')}
-        disabled={date >= MAX_DATE}
-        onPress={() => onChange(addDays(date, 1))}
+        label={nextLabel ?? t('liturgy.readings.nextDay')}
+        disabled={nextDate > MAX_DATE}
+        onPress={() => onChange(nextDate)}
       />
     </View>
   );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gradients, spacing } from '@/theme';
 
 import { Screen } from './Screen';
+import { FormScrollView } from './ScreenScroll';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -19,6 +20,8 @@ interface HeroScreenProps {
   /** Covers the status bar once content scrolls under it. */
   statusBarColor?: string;
   onRefresh?: () => Promise<unknown>;
+  /** Keeps the focused text field above the keyboard. */
+  isForm?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -29,6 +32,7 @@ export function HeroScreen({
   statusBarStyle = 'light',
   statusBarColor = gradients.brand[0],
   onRefresh,
+  isForm,
   footer,
   children,
 }: HeroScreenProps) {
@@ -36,10 +40,11 @@ export function HeroScreen({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const [isScrolled, setIsScrolled] = useState(false);
+  const ScrollContainer = isForm ? FormScrollView : ScrollView;
 
   return (
     <Screen statusBarStyle={statusBarStyle}>
-      <ScrollView
+      <ScrollContainer
         refreshControl={refreshControl}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm)}
         scrollEventThrottle={32}
@@ -53,7 +58,7 @@ export function HeroScreen({
         >
           {children}
         </View>
-      </ScrollView>
+      </ScrollContainer>
       {isScrolled && (
         <View style={[styles.statusBar, { height: top, backgroundColor: statusBarColor }]} />
       )}

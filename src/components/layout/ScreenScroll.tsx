@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme';
@@ -9,6 +9,16 @@ import { useRefreshControl } from './useRefreshControl';
 
 // Leaves room for a field's error or counter between the caret and the keyboard.
 const KEYBOARD_CLEARANCE = 96;
+
+export function FormScrollView(props: ScrollViewProps) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
 
 interface ScreenScrollProps {
   onRefresh?: () => Promise<unknown>;
@@ -25,12 +35,7 @@ export function ScreenScroll({ onRefresh, isForm, children }: ScreenScrollProps)
     contentContainerStyle: [styles.content, { paddingBottom: useBottomInset() + spacing.lg }],
   } as const;
 
-  if (isForm)
-    return (
-      <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scrollProps}>
-        {children}
-      </KeyboardAwareScrollView>
-    );
+  if (isForm) return <FormScrollView {...scrollProps}>{children}</FormScrollView>;
   return <ScrollView {...scrollProps}>{children}</ScrollView>;
 }
 
