@@ -69,7 +69,7 @@ class Reflection(Schema):
     date: datetime.date
     author_clergy_id: int
     author_name: str
-    author_title: str | None
+    author_title: str
     author_photo_url: str | None
     title: str
     body: str

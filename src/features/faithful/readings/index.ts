@@ -1,7 +1,10 @@
+export { CelebrationPage } from './components/CelebrationPage';
+export { DayFallback } from './components/DayFallback';
+export { DayScroll } from './components/DayScroll';
 export { FormularyPicker } from './components/FormularyPicker';
-export { FormularySections } from './components/FormularySections';
-export { PassageText } from './components/PassageText';
+export { CrossDivider } from './components/FormularySections';
+export { ReadingSection } from './components/ReadingSection';
 export { findGospel } from './formularies';
-export { selectFormulary, useSelectedFormulary } from './hooks/useSelectedFormulary';
+export { useSelectedFormulary } from './hooks/useSelectedFormulary';
 export { getExcerpt } from './passageText';
 export { ReadingsScreen } from './screens/ReadingsScreen';

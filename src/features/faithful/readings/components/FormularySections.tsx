@@ -8,7 +8,7 @@ import { createStyles, spacing, useTheme } from '@/theme';
 
 import { ReadingSection } from './ReadingSection';
 
-function CrossDivider() {
+export function CrossDivider() {
   const styles = useStyles();
   const { colors } = useTheme();
 

@@ -1,66 +1,49 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
-import {
-  CachedBanner,
-  DateStepper,
-  Screen,
-  ScreenHeader,
-  TextSkeleton,
-  useRefreshControl,
-} from '@/components';
-import {
-  DownloadButton,
-  NotDownloadedState,
-  useDayBundleQuery,
-} from '@/features/faithful/day-bundles';
+import { Screen, ScreenHeader, StateView } from '@/components';
+import { DownloadButton, useDayBundleQuery } from '@/features/faithful/day-bundles';
 import { useRouteDate } from '@/hooks/useRouteDate';
 import { useWakeLock } from '@/hooks/useWakeLock';
-import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { AudioDock } from '../components/AudioDock';
-import { FormularyPicker } from '../components/FormularyPicker';
-import { ReadingsPage } from '../components/ReadingsPage';
+import { CelebrationPage } from '../components/CelebrationPage';
+import { DayScroll } from '../components/DayScroll';
+import { FormularySections } from '../components/FormularySections';
 import { useSelectedFormulary } from '../hooks/useSelectedFormulary';
 
 export function ReadingsScreen({ route, navigation }: RootScreenProps<'Readings'>) {
   const { t } = useTranslation();
   const date = useRouteDate(route.params?.date);
   const bundleQuery = useDayBundleQuery(date);
-  const bundle = bundleQuery.data;
-  const formulary = useSelectedFormulary(bundle);
-  const refreshControl = useRefreshControl(bundleQuery.refetch);
-  const hasFailed = Boolean(bundleQuery.error) && !bundleQuery.isFetching;
+  const formulary = useSelectedFormulary(bundleQuery.data);
   useWakeLock();
 
   return (
     <Screen>
       <ScreenHeader title={t('liturgy.readings.title')} trailing={<DownloadButton />} />
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-        <View style={styles.controls}>
-          <DateStepper
-            date={date}
-            caption={
-              bundle && bundle.formularies.length > 1
-                ? t('liturgy.readings.chooseFormulary')
-                : bundle?.day.rankLabel
-            }
-            onChange={(nextDate) =>
-              navigation.setParams({ date: nextDate, autoplayFormularyId: undefined })
-            }
-          />
-          <CachedBanner query={bundleQuery} />
-          {bundle && <FormularyPicker bundle={bundle} />}
-          {!bundle &&
-            (hasFailed ? (
-              <NotDownloadedState onRetry={bundleQuery.refetch} />
+      <DayScroll
+        date={date}
+        query={bundleQuery}
+        hasFormularyPicker
+        onDateChange={(nextDate) =>
+          navigation.setParams({ date: nextDate, autoplayFormularyId: undefined })
+        }
+      >
+        {formulary && (
+          <CelebrationPage name={formulary.celebrationName} color={formulary.color}>
+            {formulary.sections.length > 0 ? (
+              <FormularySections formulary={formulary} />
             ) : (
-              <TextSkeleton lineCount={18} />
-            ))}
-        </View>
-        {formulary && <ReadingsPage formulary={formulary} />}
-      </ScrollView>
+              <StateView
+                icon="book-open"
+                title={t('liturgy.readings.unpublished.title')}
+                message={t('liturgy.readings.unpublished.message')}
+              />
+            )}
+          </CelebrationPage>
+        )}
+      </DayScroll>
       {formulary?.audioUrl ? (
         <AudioDock
           key={formulary.id}
@@ -72,12 +55,3 @@ export function ReadingsScreen({ route, navigation }: RootScreenProps<'Readings'
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  controls: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screenPadding,
-    paddingBottom: spacing.lg,
-  },
-});

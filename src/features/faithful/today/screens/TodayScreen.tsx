@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CachedBanner, HeroScreen, Screen, ScreenScroll, useQueryContent } from '@/components';
 import { useDayBundleQuery } from '@/features/faithful/day-bundles';
+import { ResolutionCard } from '@/features/faithful/lectio';
 import { NextMassCard } from '@/features/faithful/my-parish';
+import { SaintCard, useChosenSaint } from '@/features/faithful/saint';
 import { useToday } from '@/hooks/useClock';
 import { liturgicalColors, useTheme } from '@/theme';
 import { getWeekday } from '@/utils/dates';
@@ -10,7 +12,6 @@ import { getWeekday } from '@/utils/dates';
 import { GospelCard } from '../components/GospelCard';
 import { LiturgicalHero } from '../components/LiturgicalHero';
 import { PrayerTiles } from '../components/PrayerTiles';
-import { SaintCard } from '../components/SaintCard';
 import { TodaySkeleton } from '../components/TodaySkeleton';
 
 export function TodayScreen() {
@@ -22,6 +23,7 @@ export function TodayScreen() {
     query: bundleQuery,
     skeleton: <TodaySkeleton />,
   });
+  const chosenSaint = useChosenSaint(bundle);
   if (!bundle)
     return (
       <Screen>
@@ -30,21 +32,19 @@ export function TodayScreen() {
     );
 
   const { day } = bundle;
-  const { statusBarStyle, heroGradient } = liturgicalColors[day.color][scheme];
-  const isRankInName = day.rank === 'weekday' || day.name.includes(day.rankLabel);
+  const { color, rankLabel } = chosenSaint ?? day;
+  const { statusBarStyle, heroGradient } = liturgicalColors[color][scheme];
+  const isRankInName = !chosenSaint && (day.rank === 'weekday' || day.name.includes(rankLabel));
   const isWeekdayObligation = day.isHolyDayOfObligation && getWeekday(today) !== 0;
-  const notes = [
-    !isRankInName && day.rankLabel,
-    isWeekdayObligation && t('liturgy.today.obligation'),
-  ];
+  const notes = [!isRankInName && rankLabel, isWeekdayObligation && t('liturgy.today.obligation')];
 
   return (
     <HeroScreen
       hero={
         <LiturgicalHero
           date={today}
-          name={day.name}
-          color={day.color}
+          name={chosenSaint?.celebrationName ?? day.name}
+          color={color}
           note={notes.filter(Boolean).join(' · ')}
         />
       }
@@ -55,6 +55,7 @@ export function TodayScreen() {
       <GospelCard bundle={bundle} />
       <CachedBanner query={bundleQuery} />
       <PrayerTiles date={today} />
+      <ResolutionCard date={today} />
       <SaintCard bundle={bundle} />
       <NextMassCard />
     </HeroScreen>

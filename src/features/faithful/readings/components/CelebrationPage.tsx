@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,16 +9,19 @@ import {
   IconButton,
   ModalSheet,
   ReadingSizeStepper,
-  StateView,
   useBottomInset,
 } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
-import type { Formulary } from '@/services/api/generated';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, radius, spacing, type LiturgicalColorName } from '@/theme';
 
-import { FormularySections } from './FormularySections';
+interface CelebrationPageProps {
+  name: string;
+  color: LiturgicalColorName;
+  children: ReactNode;
+}
 
-export function ReadingsPage({ formulary }: { formulary: Formulary }) {
+/** A page of liturgical text under its celebration's name, with the reading size control. */
+export function CelebrationPage({ name, color, children }: CelebrationPageProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isCompact, isLargeText } = useLayout();
@@ -34,12 +37,12 @@ export function ReadingsPage({ formulary }: { formulary: Formulary }) {
     >
       <View style={styles.header}>
         {!isLargeText && (
-          <View accessible role="img" aria-label={t(`common.liturgicalColor.${formulary.color}`)}>
-            <ColorSwatch color={formulary.color} size={16} />
+          <View accessible role="img" aria-label={t(`common.liturgicalColor.${color}`)}>
+            <ColorSwatch color={color} size={16} />
           </View>
         )}
         <AppText variant="label" maxScale={1.6} style={styles.name}>
-          {formulary.celebrationName}
+          {name}
         </AppText>
         <IconButton
           variant="muted"
@@ -49,15 +52,7 @@ export function ReadingsPage({ formulary }: { formulary: Formulary }) {
         />
       </View>
       <Divider />
-      {formulary.sections.length > 0 ? (
-        <FormularySections formulary={formulary} />
-      ) : (
-        <StateView
-          icon="book-open"
-          title={t('liturgy.readings.unpublished.title')}
-          message={t('liturgy.readings.unpublished.message')}
-        />
-      )}
+      {children}
       <ModalSheet
         title={t('common.readingSize')}
         isOpen={isSizeSheetOpen}

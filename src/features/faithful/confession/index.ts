@@ -1,0 +1,1 @@
+export { ConfessionScreen } from './screens/ConfessionScreen';

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScreenHeader, ScreenScroll } from '@/components';
+import { useDayBundleQuery } from '@/features/faithful/day-bundles';
+import { DayFallback } from '@/features/faithful/readings';
+import { useRouteDate } from '@/hooks/useRouteDate';
+import { useWakeLock } from '@/hooks/useWakeLock';
+import type { RootScreenProps } from '@/types/navigation';
+
+import { LectioPager } from '../components/LectioPager';
+
+export function LectioScreen({ route }: RootScreenProps<'Lectio'>) {
+  const { t } = useTranslation();
+  const bundleQuery = useDayBundleQuery(useRouteDate(route.params?.date));
+  const initialStep = route.params?.step === 'resolution' ? 'resolution' : 'reading';
+  useWakeLock();
+  if (bundleQuery.data) return <LectioPager bundle={bundleQuery.data} initialStep={initialStep} />;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('liturgy.today.lectio')} />
+      <ScreenScroll>
+        <DayFallback query={bundleQuery} />
+      </ScreenScroll>
+    </Screen>
+  );
+}

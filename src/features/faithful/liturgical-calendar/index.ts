@@ -1,0 +1,3 @@
+export { AdorationScreen } from './screens/AdorationScreen';
+export { LiturgicalCalendarScreen } from './screens/LiturgicalCalendarScreen';
+export { LiturgicalDayScreen } from './screens/LiturgicalDayScreen';

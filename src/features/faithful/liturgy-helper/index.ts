@@ -1,0 +1,1 @@
+export { LiturgyHelperScreen } from './screens/LiturgyHelperScreen';

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { CachedBanner, DateStepper, useRefreshControl, type QueryState } from '@/components';
+import type { DayBundle } from '@/services/api/generated';
+import { spacing } from '@/theme';
+
+import { DayFallback } from './DayFallback';
+import { FormularyPicker } from './FormularyPicker';
+
+interface DayScrollProps {
+  date: string;
+  query: QueryState<DayBundle>;
+  onDateChange: (date: string) => void;
+  hasFormularyPicker?: boolean;
+  children: ReactNode;
+}
+
+/** The scrolling body of a screen about one day: date arrows, query states, then the content. */
+export function DayScroll({
+  date,
+  query,
+  onDateChange,
+  hasFormularyPicker,
+  children,
+}: DayScrollProps) {
+  const { t } = useTranslation();
+  const refreshControl = useRefreshControl(query.refetch);
+  const bundle = query.data;
+  const isPickerShown = hasFormularyPicker && bundle && bundle.formularies.length > 1;
+
+  return (
+    <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      <View style={styles.controls}>
+        <DateStepper
+          date={date}
+          caption={isPickerShown ? t('liturgy.readings.chooseFormulary') : bundle?.day.rankLabel}
+          onChange={onDateChange}
+        />
+        <CachedBanner query={query} />
+        {isPickerShown && <FormularyPicker bundle={bundle} />}
+        {!bundle && <DayFallback query={query} />}
+      </View>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  controls: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screenPadding,
+    paddingBottom: spacing.lg,
+  },
+});

@@ -1,0 +1,3 @@
+export { ExplanationScreen } from './screens/ExplanationScreen';
+export { ExplanationsScreen } from './screens/ExplanationsScreen';
+export { ReflectionScreen } from './screens/ReflectionScreen';

@@ -1,0 +1,2 @@
+export { SacramentScreen } from './screens/SacramentScreen';
+export { SacramentsScreen } from './screens/SacramentsScreen';
