@@ -27,6 +27,26 @@ export function createFormulary(overrides) {
     attribution: null,
     audioUrl: null,
     audioByteCount: 0,
+    massIntro: 'Wprowadzenie',
+    prayersInvitation: null,
+    prayersOfFaithful: ['Za Kościół', 'Za świat'],
+    prayersConclusion: null,
+    ...overrides,
+  };
+}
+
+export function createSaint(overrides) {
+  return {
+    id: 'blaise',
+    name: 'Błażej',
+    title: 'Biskup',
+    celebrationName: 'Świętego Błażeja',
+    rankLabel: 'Wspomnienie dowolne',
+    color: 'red',
+    feastDate: '02-03',
+    message: 'Był biskupem Sebasty.',
+    prayer: 'Chroń nas od chorób.',
+    isOptional: true,
     ...overrides,
   };
 }
@@ -34,6 +54,8 @@ export function createFormulary(overrides) {
 export function createBundle({
   formularies = [createFormulary()],
   saints = [],
+  reflections = [],
+  lectioPrompts = null,
   ...dayOverrides
 } = {}) {
   const day = {
@@ -49,10 +71,12 @@ export function createBundle({
     formularyIds: formularies.map((formulary) => formulary.id),
     primaryFormularyId: formularies[0].id,
     saintIds: saints.map((saint) => saint.id),
+    memorials: saints.map(({ name, isOptional }) => ({ name, isOptional })),
+    adoration: null,
     revision: '1',
     ...dayOverrides,
   };
-  return { day, formularies, saints };
+  return { day, formularies, saints, reflections, lectioPrompts };
 }
 
 /** Serves `bundles` at /days and /day-bundles. Later changes to the array are served too. */

@@ -5,11 +5,11 @@ from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from rozeta.core.clock import get_now
 from rozeta.core.database import Base
-from rozeta.core.errors import InvalidInputError
 from rozeta.core.resources import PublicResource
 from rozeta.core.text import fold_text
 from rozeta.guides.types import ConscienceStage, Sacrament
 from rozeta.liturgy.validation import MAX_BODY_LENGTH, clean_items, clean_line, clean_text
+from rozeta.parishes.validation import validate_range
 
 COMMANDMENT_COUNT = 10
 
@@ -89,12 +89,7 @@ class ConscienceStep(Base):
 
     @validates("commandment_number")
     def validate_commandment_number(self, field: str, value: int | None) -> int | None:
-        if value is not None and not 1 <= value <= COMMANDMENT_COUNT:
-            raise InvalidInputError(
-                f"{field}={value} is outside the range 1 to {COMMANDMENT_COUNT}.",
-                polish=f"Podaj numer przykazania od 1 do {COMMANDMENT_COUNT}.",
-                field=field,
-            )
+        validate_range(value, field=field, minimum=1, maximum=COMMANDMENT_COUNT)
         return value
 
 

@@ -1,6 +1,7 @@
 """Rules for the texts that editors write."""
 
 from rozeta.core.errors import InvalidInputError
+from rozeta.parishes.validation import validate_required_text
 
 MAX_LINE_LENGTH = 300
 MAX_PARAGRAPH_LENGTH = 3000
@@ -10,16 +11,8 @@ MAX_ITEM_COUNT = 40
 
 def clean_text(field: str, value: str | None, *, max_length: int) -> str:
     """Return `value` trimmed and with LF line ends; raise when it is blank or too long."""
-    text = "\n".join((value or "").strip().splitlines())
-    if not text:
-        raise InvalidInputError(f"{field} is blank.", polish="Uzupełnij to pole.", field=field)
-    if len(text) > max_length:
-        raise InvalidInputError(
-            f"{field} has {len(text)} characters; the limit is {max_length}.",
-            polish=f"Skróć tekst do {max_length} znaków.",
-            field=field,
-        )
-    return text
+    text = "\n".join((value or "").splitlines())
+    return validate_required_text(text, field=field, max_length=max_length)
 
 
 def clean_line(field: str, value: str | None) -> str:

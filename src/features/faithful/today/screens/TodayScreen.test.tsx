@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { writeDay } from '@/features/faithful/day-bundles/dayFiles';
+import { saveResolution } from '@/features/faithful/lectio/resolutionStore';
+import { chooseSaint } from '@/features/faithful/saint/saintChoiceStore';
 import { apiMock } from '@test/apiMock';
 import { setNow } from '@test/clock';
-import { createBundle, mockBundles } from '@test/factories/liturgy';
+import { createBundle, createSaint, mockBundles } from '@test/factories/liturgy';
 import { createFakeServices } from '@test/fakes/services';
 import { renderScreen } from '@test/renderScreen';
 
@@ -54,4 +56,29 @@ test('shows No connection without a stored day', async () => {
   await renderScreen(TodayScreen);
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
+});
+
+test('a chosen optional memorial gives the day its name and colour', async () => {
+  mockBundles([createBundle({ saints: [createSaint()] })]);
+  chooseSaint('2027-02-03', 'blaise');
+  await renderScreen(TodayScreen);
+
+  expect(await screen.findByText('Świętego Błażeja')).toBeOnTheScreen();
+  expect(screen.getByText('Red')).toBeOnTheScreen();
+});
+
+test("last year's choice of the same saint leaves the weekday", async () => {
+  mockBundles([createBundle({ saints: [createSaint()] })]);
+  chooseSaint('2026-02-03', 'blaise');
+  await renderScreen(TodayScreen);
+
+  expect(await screen.findByText('Środa IV tygodnia zwykłego')).toBeOnTheScreen();
+});
+
+test("shows today's Lectio resolution", async () => {
+  mockBundles([createBundle()]);
+  await saveResolution('2027-02-03', 'Zadzwonię');
+  await renderScreen(TodayScreen);
+
+  expect(await screen.findByText('Zadzwonię')).toBeOnTheScreen();
 });
