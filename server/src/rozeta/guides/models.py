@@ -98,5 +98,5 @@ class SeededContentKey(Base):
 
     __tablename__ = "seeded_content_keys"
 
-    table_name: Mapped[str] = mapped_column(primary_key=True)
+    directory: Mapped[str] = mapped_column(primary_key=True)
     key: Mapped[str] = mapped_column(primary_key=True)

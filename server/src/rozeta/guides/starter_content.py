@@ -45,14 +45,13 @@ def read_entries(source: ContentSource) -> dict[str, dict[str, object]]:
 
 
 def load_source(session: Session, source: ContentSource) -> int:
-    table_name = source.model.__tablename__
     seeded_keys = set(
-        session.scalars(select(SeededContentKey.key).filter_by(table_name=table_name))
+        session.scalars(select(SeededContentKey.key).filter_by(directory=source.directory))
     )
     entries = {key: row for key, row in read_entries(source).items() if key not in seeded_keys}
     if not entries:
         return 0
-    session.add_all(SeededContentKey(table_name=table_name, key=key) for key in entries)
+    session.add_all(SeededContentKey(directory=source.directory, key=key) for key in entries)
     statement = insert(source.model).on_conflict_do_nothing().returning(source.model)
     return len(session.scalars(statement, list(entries.values())).all())
 

@@ -2,7 +2,7 @@ export { CelebrationPage } from './components/CelebrationPage';
 export { DayFallback } from './components/DayFallback';
 export { DayScroll } from './components/DayScroll';
 export { FormularyPicker } from './components/FormularyPicker';
-export { CrossDivider } from './components/FormularySections';
+export { CrossDivider, FormularySections } from './components/FormularySections';
 export { ReadingSection } from './components/ReadingSection';
 export { findGospel } from './formularies';
 export { useSelectedFormulary } from './hooks/useSelectedFormulary';

@@ -559,9 +559,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "seeded_content_keys",
-        sa.Column("table_name", sa.Text(), nullable=False),
+        sa.Column("directory", sa.Text(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
-        sa.PrimaryKeyConstraint("table_name", "key", name=op.f("pk_seeded_content_keys")),
+        sa.PrimaryKeyConstraint("directory", "key", name=op.f("pk_seeded_content_keys")),
     )
     op.create_table(
         "sign_in_counters",
