@@ -1,3 +1,4 @@
+import secrets
 from datetime import date
 
 from sqlalchemy import ForeignKey
@@ -14,6 +15,11 @@ from rozeta.parishes.models import Parish
 NAME_DAY_YEAR = 2000
 
 
+def generate_external_id() -> str:
+    """Imports match clergy by `external_id`, so a record that an editor creates needs one too."""
+    return f"R-{secrets.token_hex(4).upper()}"
+
+
 class Clergy(Base):
     """A bishop or priest. `phone` and `email` are served to clergy sessions only."""
 
@@ -21,7 +27,7 @@ class Clergy(Base):
     public_resource = PublicResource.CLERGY
 
     id: Mapped[int] = mapped_column(primary_key=True)
-    external_id: Mapped[str | None] = mapped_column(unique=True)
+    external_id: Mapped[str] = mapped_column(unique=True, default=generate_external_id)
     name: Mapped[str]
     role: Mapped[ClergyRole] = mapped_column(default=ClergyRole.PRIEST)
     title: Mapped[str]
@@ -42,8 +48,8 @@ class Clergy(Base):
         return validation.validate_required_text(value, field=field)
 
     @validates("external_id")
-    def validate_external_id(self, field: str, value: str | None) -> str | None:
-        return validation.validate_optional_text(value, field=field)
+    def validate_external_id(self, field: str, value: str | None) -> str:
+        return validation.validate_optional_text(value, field=field) or generate_external_id()
 
     @validates("bio")
     def validate_bio(self, field: str, value: str | None) -> str | None:

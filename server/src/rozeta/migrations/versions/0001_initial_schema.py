@@ -675,7 +675,7 @@ def upgrade() -> None:
     op.create_table(
         "clergy",
         sa.Column("id", sa.Integer(), nullable=False),
-        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("external_id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column(
             "role",
