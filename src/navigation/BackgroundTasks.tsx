@@ -3,6 +3,7 @@ import { useSavedFilePurge } from '@/features/faithful/news';
 import { useLiveUpdates } from '@/features/shared/live-updates';
 import { useNotificationTaps, usePushTokenSync } from '@/features/shared/notifications';
 import { useUsageReporting } from '@/features/shared/usage';
+import { useSessionLifecycle } from '@/services/session/useSessionLifecycle';
 
 /** Runs the hooks that outlive any one screen. */
 export function BackgroundTasks() {
@@ -12,5 +13,6 @@ export function BackgroundTasks() {
   usePushTokenSync();
   useNotificationTaps();
   useUsageReporting();
+  useSessionLifecycle();
   return null;
 }

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet, LabeledButton } from '@/components';
+
+export function RestoreTemplateButton({
+  hasDraft,
+  onRestore,
+}: {
+  hasDraft: boolean;
+  onRestore: () => void;
+}) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      {hasDraft && (
+        <LabeledButton
+          variant="outlined"
+          icon="arrow-counter-clockwise"
+          label={t('clergy.announcements.restore.label')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      <ConfirmSheet
+        title={t('clergy.announcements.restore.title')}
+        message={t('clergy.announcements.restore.message')}
+        confirmLabel={t('clergy.announcements.restore.confirm')}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onConfirm={onRestore}
+      />
+    </>
+  );
+}

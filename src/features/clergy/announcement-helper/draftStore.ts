@@ -1,0 +1,37 @@
+import { createPersistedStore } from '@/services/settings/createPersistedStore';
+
+// Every keystroke rewrites the whole store, so old drafts are dropped.
+const DRAFT_RETENTION_MS = 120 * 24 * 60 * 60 * 1000;
+
+interface DraftState {
+  /** Keyed by `getDraftKey`. */
+  drafts: Record<string, { text: string; savedAt: number }>;
+}
+
+export const useDraftStore = createPersistedStore<DraftState>(
+  { name: 'announcementDrafts', version: 1 },
+  () => ({ drafts: {} }),
+);
+
+export function getDraftKey(clergyId: number, sunday: string): string {
+  return `${clergyId}/${sunday}`;
+}
+
+/** Returns the other drafts that are within the retention period. */
+function omitDraft({ drafts }: DraftState, omittedKey: string): DraftState['drafts'] {
+  return Object.fromEntries(
+    Object.entries(drafts).filter(
+      ([key, { savedAt }]) => key !== omittedKey && Date.now() - savedAt < DRAFT_RETENTION_MS,
+    ),
+  );
+}
+
+export function saveDraft(key: string, text: string): void {
+  useDraftStore.setState((state) => ({
+    drafts: { ...omitDraft(state, key), [key]: { text, savedAt: Date.now() } },
+  }));
+}
+
+export function deleteDraft(key: string): void {
+  useDraftStore.setState((state) => ({ drafts: omitDraft(state, key) }));
+}

@@ -1,0 +1,2 @@
+export { AnnouncementEditorScreen } from './screens/AnnouncementEditorScreen';
+export { AnnouncementHelperScreen } from './screens/AnnouncementHelperScreen';

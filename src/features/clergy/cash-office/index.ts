@@ -1,0 +1,1 @@
+export { CashOfficeScreen } from './screens/CashOfficeScreen';

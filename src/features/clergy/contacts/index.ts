@@ -1,0 +1,3 @@
+export { useNameDaysQuery } from './hooks/useNameDaysQuery';
+export { AddressBookScreen } from './screens/AddressBookScreen';
+export { NameDaysScreen } from './screens/NameDaysScreen';

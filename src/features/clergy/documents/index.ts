@@ -1,0 +1,2 @@
+export { DocumentRow } from './components/DocumentRow';
+export { CertificatesScreen } from './screens/CertificatesScreen';

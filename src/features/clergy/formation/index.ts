@@ -1,0 +1,1 @@
+export { FormationScreen } from './screens/FormationScreen';

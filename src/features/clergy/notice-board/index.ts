@@ -1,0 +1,1 @@
+export { NoticeBoardScreen } from './screens/NoticeBoardScreen';

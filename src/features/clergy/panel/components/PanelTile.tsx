@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, ArchTile, SurfaceCard } from '@/components';
+import { createStyles, radius, spacing } from '@/theme';
+
+import type { TileBadge } from '../hooks/useTileBadges';
+import type { Tile } from '../tiles';
+
+export const TILE_HEIGHT = 138;
+
+interface PanelTileProps {
+  tile: Tile;
+  badge?: TileBadge;
+  /** A full-width tile puts its label beside the arch. */
+  isFullWidth: boolean;
+  onPress: () => void;
+}
+
+export function PanelTile({ tile, badge, isFullWidth, onPress }: PanelTileProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(tile.labelKey);
+  const hasBadge = badge !== undefined && badge.count > 0;
+
+  return (
+    <SurfaceCard
+      aria-label={hasBadge ? `${label}, ${badge.description}` : label}
+      onPress={onPress}
+      style={isFullWidth ? styles.fullWidthTile : styles.tile}
+    >
+      <ArchTile icon={tile.icon} palette={tile.palette} width={isFullWidth ? 44 : 60} />
+      <View style={isFullWidth ? styles.fullWidthLabel : styles.label}>
+        <AppText variant="badge" align={isFullWidth ? 'left' : 'center'} maxScale={2}>
+          {label}
+        </AppText>
+      </View>
+      {hasBadge && (
+        <View style={[styles.badge, !isFullWidth && styles.cornerBadge]}>
+          <AppText variant="badge" color="onAccent" align="center" maxScale={1.4}>
+            {badge.count}
+          </AppText>
+        </View>
+      )}
+    </SurfaceCard>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    flexGrow: 1,
+    minHeight: TILE_HEIGHT,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 2,
+    paddingTop: 14,
+    paddingBottom: spacing.sm,
+  },
+  fullWidthTile: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  label: { flexGrow: 1, justifyContent: 'center' },
+  fullWidthLabel: { flex: 1 },
+  badge: {
+    minWidth: 24,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: radius.full,
+    backgroundColor: colors.accent,
+  },
+  cornerBadge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+}));

@@ -1,0 +1,1 @@
+export { ClergyPanelScreen } from './screens/ClergyPanelScreen';

@@ -1,0 +1,65 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import {
+  HERO_OVERLAP,
+  HeroScreen,
+  SkeletonBlock,
+  SkeletonGroup,
+  useQueryContent,
+} from '@/components';
+import { ObligationReminder, usePendingObligations } from '@/features/clergy/obligations';
+import { SignOutButton } from '@/features/clergy/sign-in';
+import { PRIVATE_QUERY_KEY } from '@/services/session/sessionStore';
+import { useProfileQuery } from '@/services/session/useProfileQuery';
+import { spacing } from '@/theme';
+import type { ClergyScreenProps } from '@/types/routes/clergy';
+
+import { PanelHero } from '../components/PanelHero';
+import { PanelTile, TILE_HEIGHT } from '../components/PanelTile';
+import { TileGrid } from '../components/TileGrid';
+import { useTileBadges } from '../hooks/useTileBadges';
+
+export function ClergyPanelScreen({ navigation }: ClergyScreenProps<'ClergyPanel'>) {
+  const queryClient = useQueryClient();
+  const profileQuery = useProfileQuery();
+  const badges = useTileBadges();
+  const [urgentObligation] = usePendingObligations();
+  const refetchPanel = () => queryClient.invalidateQueries({ queryKey: [PRIVATE_QUERY_KEY] });
+  const { data: profile, fallback } = useQueryContent({
+    query: { ...profileQuery, refetch: refetchPanel },
+    requiresConnection: true,
+    skeleton: (
+      <SkeletonGroup>
+        <TileGrid renderTile={() => <SkeletonBlock height={TILE_HEIGHT} />} />
+      </SkeletonGroup>
+    ),
+  });
+
+  return (
+    <HeroScreen
+      hero={<PanelHero name={profile?.name} />}
+      overlap={profile ? HERO_OVERLAP : -spacing.lg}
+      onRefresh={refetchPanel}
+    >
+      {profile && urgentObligation && (
+        <ObligationReminder
+          obligation={urgentObligation}
+          onPress={() => navigation.navigate('Obligations')}
+        />
+      )}
+      {fallback ?? (
+        <TileGrid
+          renderTile={(tile, isFullWidth) => (
+            <PanelTile
+              tile={tile}
+              badge={badges[tile.route]}
+              isFullWidth={isFullWidth}
+              onPress={() => navigation.navigate(tile.route)}
+            />
+          )}
+        />
+      )}
+      <SignOutButton />
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export { RetreatsScreen } from './screens/RetreatsScreen';

@@ -1,0 +1,3 @@
+export { SignOutButton } from './components/SignOutButton';
+export { PasswordResetScreen } from './screens/PasswordResetScreen';
+export { SignInScreen } from './screens/SignInScreen';
