@@ -4,16 +4,15 @@ import { subscribeToPush } from '@/services/api/generated';
 import type { NotificationService } from '@/services/device/notifications';
 import { createPersistedStore } from '@/services/settings/createPersistedStore';
 
+/** The topics and the token that the server has confirmed. */
 interface SubscriptionState {
-  /** The topics and the token that the server has confirmed. */
   topics: string[];
   token: string | null;
-  hasRequestedPermission: boolean;
 }
 
 export const useSubscriptionStore = createPersistedStore<SubscriptionState>(
   { name: 'notifications', version: 1 },
-  () => ({ topics: [], token: null, hasRequestedPermission: false }),
+  () => ({ topics: [], token: null }),
 );
 
 /** Each request replaces all topics, so the mutations below share a scope and run in turn. */

@@ -22,7 +22,8 @@ export function ArticleCard({
 }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isCompact } = useLayout();
+  const hasThumbnail = trailing ? !isCompact : !isLargeText;
   const date = formatRelativeDate(toWarsawTime(article.publishedAt).date, useToday());
 
   return (
@@ -31,8 +32,8 @@ export function ArticleCard({
         onPress={() => navigate('Article', { articleId: article.id })}
         style={[styles.row, styles.summary]}
       >
-        {!isLargeText && (
-          <View style={styles.thumbnail}>
+        {hasThumbnail && (
+          <View style={[styles.thumbnail, trailing ? styles.narrowThumbnail : null]}>
             <ArticleCover article={article} layout="thumbnail" />
           </View>
         )}
@@ -62,5 +63,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.md,
   },
+  narrowThumbnail: { width: 64, height: 64 },
   text: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
 });

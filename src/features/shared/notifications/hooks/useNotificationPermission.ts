@@ -1,15 +1,17 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { create } from 'zustand';
 
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 
-import { useSubscriptionStore } from '../subscription';
-
 const QUERY_KEY = ['notification-permission'];
+
+// Not persisted: a phone restored from a backup must be able to show the prompt.
+const usePromptStore = create(() => ({ hasRequested: false }));
 
 export function useNotificationPermission() {
   const { notifications } = useDeviceServices();
   const queryClient = useQueryClient();
-  const hasRequested = useSubscriptionStore((state) => state.hasRequestedPermission);
+  const { hasRequested } = usePromptStore();
   // Always stale, so that it is read again on return from the system settings.
   const { data: permission } = useQuery({
     queryKey: QUERY_KEY,
@@ -21,7 +23,7 @@ export function useNotificationPermission() {
   async function requestPermission(): Promise<boolean> {
     const result = await notifications.requestPermission();
     queryClient.setQueryData(QUERY_KEY, result);
-    useSubscriptionStore.setState({ hasRequestedPermission: true });
+    usePromptStore.setState({ hasRequested: true });
     return result === 'granted';
   }
 
