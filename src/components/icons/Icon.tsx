@@ -1,5 +1,5 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useTheme, type ColorName } from '@/theme';
@@ -33,7 +33,7 @@ export function Icon({ name, size = 24, color = 'textPrimary', tint, isFilled }:
   const Glyph = isFilled ? FilledGlyph : RegularGlyph;
 
   return (
-    <View aria-hidden>
+    <View aria-hidden style={name === 'navigation-arrow' && styles.mirrored}>
       {isDrawnIcon(name) ? (
         <Svg width={size} height={size} viewBox="0 0 24 24">
           {drawnIcons[name](fill)}
@@ -44,3 +44,6 @@ export function Icon({ name, size = 24, color = 'textPrimary', tint, isFilled }:
     </View>
   );
 }
+
+// Phosphor's navigation arrow points left, like a mouse cursor.
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

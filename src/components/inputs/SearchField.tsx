@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLayout } from '@/hooks/useLayout';
+
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../icons/Icon';
 import { TextField } from './TextField';
@@ -12,12 +14,14 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
 
   return (
     <TextField
       label={label}
-      isLabelHidden
-      placeholder={label}
+      // A placeholder cannot wrap, so large text shows the label instead.
+      isLabelHidden={!isLargeText}
+      placeholder={isLargeText ? undefined : label}
       value={value}
       onChangeText={onChange}
       autoCorrect={false}

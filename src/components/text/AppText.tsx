@@ -12,7 +12,7 @@ const MAX_SCALES: Partial<Record<TextVariant, number>> = {
   heroTitle: 1.3,
   headline: 1.4,
   title: 1.6,
-  cardTitle: 1.8,
+  cardTitle: 1.7,
 };
 
 /** Multiplies the size of the `isReading` text inside it. */
