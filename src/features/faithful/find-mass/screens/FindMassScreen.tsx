@@ -1,20 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  IconButton,
-  LabeledButton,
-  ListSkeleton,
-  QueryList,
-  Screen,
-  SearchField,
-  TabHeader,
-} from '@/components';
+import { IconButton, ListSkeleton, QueryList, Screen, SearchField, TabHeader } from '@/components';
 import type { TabScreenProps } from '@/types/navigation';
 import { addDays } from '@/utils/dates';
 
 import { FilterSheet } from '../components/FilterSheet';
 import { MassResultCard } from '../components/MassResultCard';
+import { ResultsFooter } from '../components/ResultsFooter';
 import { ResultsHeader } from '../components/ResultsHeader';
 import { useMassFilter } from '../hooks/useMassFilter';
 import { useMassSearch } from '../hooks/useMassSearch';
@@ -29,7 +22,6 @@ export function FindMassScreen(screenProps: TabScreenProps<'FindMass'>) {
   const [searchTerm, setSearchTerm] = useState<string>();
   const search = useMassSearch(filter, searchTerm ?? '');
   const isSearchShown = searchTerm !== undefined;
-  const isTodayOnly = search.dates.every((date) => date === search.now.date);
 
   const clearFilters = () => {
     setFilter(DEFAULT_FILTER);
@@ -76,16 +68,7 @@ export function FindMassScreen(screenProps: TabScreenProps<'FindMass'>) {
             )}
           </>
         }
-        footer={
-          isTodayOnly &&
-          search.results.length > 0 && (
-            <LabeledButton
-              variant="outlined"
-              label={t('parishes.findMass.showTomorrow')}
-              onPress={showTomorrow}
-            />
-          )
-        }
+        footer={<ResultsFooter search={search} onShowTomorrow={showTomorrow} />}
         skeleton={<ListSkeleton thumbnailSize={60} rowCount={7} />}
         empty={{
           icon: 'clock',

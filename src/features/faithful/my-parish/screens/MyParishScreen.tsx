@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { HeroScreen, LabeledButton, SegmentedControl, useQueryContent } from '@/components';
+import { HeroScreen, SegmentedControl, useQueryContent } from '@/components';
 import {
   ContactActions,
   formatAddress,
@@ -15,10 +14,10 @@ import {
   useParishQuery,
   useParishRefresh,
 } from '@/features/faithful/parishes';
-import { spacing } from '@/theme';
 import type { TabScreenProps } from '@/types/navigation';
 
 import { AnnouncementsSection } from '../components/AnnouncementsSection';
+import { ChangeParishButton } from '../components/ChangeParishButton';
 import { IntentionsSection } from '../components/IntentionsSection';
 import { NoParishPage } from '../components/NoParishPage';
 
@@ -36,22 +35,16 @@ function ParishPage({
   if (!parish) return <NoParishPage fallback={fallback} />;
 
   const section = SECTIONS.find((name) => name === route.params?.section) ?? 'masses';
-  const changeButton = (
-    <View style={styles.header}>
-      <LabeledButton
-        variant="surface"
-        size="pill"
-        icon="arrows-left-right"
-        label={t('parishes.myParish.change')}
-        aria-label={t('parishes.myParish.changeParish')}
-        onPress={() => navigation.navigate('ParishCatalogue', { mode: 'pick' })}
-      />
-    </View>
-  );
 
   return (
     <HeroScreen
-      hero={<ParishHero parish={parish} subtitle={formatAddress(parish)} header={changeButton} />}
+      hero={
+        <ParishHero
+          parish={parish}
+          subtitle={formatAddress(parish)}
+          header={<ChangeParishButton />}
+        />
+      }
       statusBarColor={getHeroColor(parishId)}
       onRefresh={refreshParish}
     >
@@ -83,11 +76,3 @@ export function MyParishScreen(screenProps: TabScreenProps<'MyParish'>) {
   if (parishId === undefined) return <NoParishPage />;
   return <ParishPage key={parishId} parishId={parishId} {...screenProps} />;
 }
-
-const styles = StyleSheet.create({
-  header: {
-    alignItems: 'flex-end',
-    paddingHorizontal: spacing.screenPadding,
-    paddingTop: spacing.sm,
-  },
-});

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ScreenFooter, ScreenScroll } from '@/components';
+import { ModalSheet, ScreenFooter, ScreenScroll } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
 import type { Parish } from '@/services/api/generated';
 import { spacing } from '@/theme';
 
@@ -17,8 +19,18 @@ interface CatalogueMapProps {
 }
 
 export function CatalogueMap({ parishes, header, placeholder, onOpenParish }: CatalogueMapProps) {
+  const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const [selectedId, setSelectedId] = useState<number>();
   const selectedParish = parishes.find((parish) => parish.id === selectedId);
+
+  const openParish = (parish: Parish) => {
+    setSelectedId(undefined);
+    onOpenParish(parish);
+  };
+  const selectedRow = selectedParish && (
+    <ParishRow parish={selectedParish} onPress={() => openParish(selectedParish)} />
+  );
 
   return (
     <>
@@ -34,10 +46,17 @@ export function CatalogueMap({ parishes, header, placeholder, onOpenParish }: Ca
       ) : (
         <ScreenScroll>{placeholder}</ScreenScroll>
       )}
-      {selectedParish && (
-        <ScreenFooter>
-          <ParishRow parish={selectedParish} onPress={() => onOpenParish(selectedParish)} />
-        </ScreenFooter>
+      {/* With large text, a footer would leave no room for the map. */}
+      {isLargeText ? (
+        <ModalSheet
+          title={t('parishes.map.selected')}
+          isOpen={selectedParish !== undefined}
+          onClose={() => setSelectedId(undefined)}
+        >
+          {selectedRow}
+        </ModalSheet>
+      ) : (
+        selectedRow && <ScreenFooter>{selectedRow}</ScreenFooter>
       )}
     </>
   );

@@ -2,8 +2,9 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components';
+import { formatDate } from '@/i18n/format';
 import { spacing } from '@/theme';
-import { getWeekday } from '@/utils/dates';
+import { addDays, getWeekday } from '@/utils/dates';
 import { comparePolish } from '@/utils/text';
 import type { WarsawTime } from '@/utils/warsawTime';
 
@@ -25,6 +26,7 @@ export function MassDayGroup({ group, now, phone }: MassDayGroupProps) {
     comparePolish,
   );
   const isSunday = group.startDate === group.endDate && getWeekday(group.startDate) === 0;
+  const isNamedRelatively = group.endDate <= addDays(now.date, 1);
 
   return (
     <View testID={`mass-day-${group.startDate}`} style={styles.group}>
@@ -38,7 +40,9 @@ export function MassDayGroup({ group, now, phone }: MassDayGroupProps) {
           {formatWeekdayRange(group, now.date)}
         </AppText>
         <AppText variant="caption" color="textSecondary" style={styles.headerText}>
-          {formatDateRange(group)}
+          {isNamedRelatively
+            ? formatDate(group.startDate, 'weekdayDayMonth')
+            : formatDateRange(group)}
         </AppText>
       </View>
       {feastName ? (

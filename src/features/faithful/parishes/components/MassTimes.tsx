@@ -113,5 +113,5 @@ const useStyles = createStyles(({ scheme, colors }) => ({
   },
   highlightedChip: { backgroundColor: colors.accent },
   chipLabel: { flexShrink: 1 },
-  badge: { marginLeft: 'auto', maxWidth: '100%' },
+  badge: { maxWidth: '100%' },
 }));
