@@ -18,7 +18,7 @@ test.beforeEach(async ({ page }) => {
 test('check 10: a wrong password keeps the panel locked, and the right one opens it', async ({
   page,
 }) => {
-  await submitSignIn(page, 'wrong password');
+  await submitSignIn(page, { password: 'wrong password' });
 
   await expect(page.getByText('Wrong login or password')).toBeVisible();
   await expect(getButton(page, 'Cash office')).toHaveCount(0);

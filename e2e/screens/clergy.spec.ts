@@ -47,7 +47,7 @@ async function respondWithWaitlist(route) {
 capturePath('sign-in', PANEL_PATH);
 capturePath('sign-in-required', PANEL_PATH, (page) => clickButton(page, 'Zaloguj się'));
 capturePath('sign-in-refused', PANEL_PATH, async (page) => {
-  await submitSignIn(page, 'błędne hasło');
+  await submitSignIn(page, { login: 'j.nowak' });
   await expect(page.getByRole('alert')).toBeVisible();
 });
 capturePath('password-reset', PANEL_PATH, (page) => clickButton(page, 'Nie pamiętam hasła'));

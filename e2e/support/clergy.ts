@@ -9,8 +9,9 @@ export async function storePriestSession(page, api) {
   );
 }
 
-export async function submitSignIn(page, password = PRIEST_CREDENTIALS.password) {
-  await page.locator('[autocomplete=username]').fill(PRIEST_CREDENTIALS.login);
+export async function submitSignIn(page, overrides) {
+  const { login, password } = { ...PRIEST_CREDENTIALS, ...overrides };
+  await page.locator('[autocomplete=username]').fill(login);
   await page.locator('[autocomplete=current-password]').fill(password);
   await page.keyboard.press('Enter');
 }

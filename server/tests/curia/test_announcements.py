@@ -92,12 +92,20 @@ def test_override_is_announced(session, get_body, parish, times, expected_hours)
     ("sunday", "expected_text"),
     [
         ("2027-01-03", "w środę, 6 stycznia – o godz. 8:00 i 11:00 [sprawdź godziny]"),
+        ("2027-12-19", "w piątek, 24 grudnia – o godz. 17:00 [sprawdź godziny]"),
         ("2027-03-21", "w czwartek, 25 marca – [uzupełnij godziny]"),
         ("2027-03-21", "w niedzielę, 28 marca – o godz. 8:00 i 11:00 [sprawdź godziny]"),
     ],
 )
 def test_unconfirmed_hours_are_marked_for_the_pastor(get_body, parish, sunday, expected_text):
     assert expected_text in get_body(sunday)
+
+
+def test_missing_schedule_is_not_announced_as_a_cancellation(session, get_body, priest):
+    priest.parish = ParishFactory()
+    session.commit()
+
+    assert "w środę, 6 stycznia – [uzupełnij godziny]" in get_body("2027-01-03")
 
 
 def test_start_of_seasonal_hours_is_announced_as_one_range(get_body, parish):

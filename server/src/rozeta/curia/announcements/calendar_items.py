@@ -31,9 +31,11 @@ CELEBRATION_CUSTOMS = {
     "epiphany_of_the_lord": "pobłogosławimy kredę i kadzidło.",
     "ash_wednesday": "obrzędem posypania głów popiołem rozpoczniemy Wielki Post.",
     "palm_sunday": "błogosławimy palmy i rozpoczynamy Wielki Tydzień.",
-    "holy_thursday": "Mszą Wieczerzy Pańskiej rozpoczniemy Triduum Paschalne.",
+    "holy_thursday": "przypada Wielki Czwartek. Mszą Wieczerzy Pańskiej rozpoczniemy Triduum.",
+    "good_friday": "przypada Wielki Piątek z Liturgią Męki Pańskiej i adoracją krzyża.",
     "holy_saturday": (
-        "pobłogosławimy pokarmy na stół wielkanocny. Na Wigilię Paschalną przynieśmy świece."
+        "przypada Wielka Sobota. Pobłogosławimy pokarmy na stół wielkanocny. "
+        "Na Wigilię Paschalną przynieśmy świece."
     ),
     "corpus_christi": "wyruszymy w procesji eucharystycznej do czterech ołtarzy.",
 }
@@ -48,7 +50,7 @@ DATE_CUSTOMS = {
         "rozpoczynamy dni modlitwy za zmarłych. Do 8 listopada za nawiedzenie cmentarza "
         "i modlitwę można pod zwykłymi warunkami uzyskać dla nich odpust zupełny."
     ),
-    (12, 24): "przypada Wigilia Bożego Narodzenia. Zachowajmy jej postny charakter.",
+    (12, 24): "przypada Wigilia Bożego Narodzenia. W nocy zapraszamy na Pasterkę.",
 }
 
 
@@ -73,6 +75,9 @@ def announce_celebrations(week: Week) -> Iterator[str]:
 
 def is_announced(day: CalendarDay) -> bool:
     celebration = day.celebration
+    # Each day of the Triduum has its own item in CELEBRATION_CUSTOMS.
+    if day.season is Season.TRIDUUM:
+        return False
     if celebration.id.startswith("easter_1_"):
         return celebration.id == "easter_1_monday"
     return celebration.rank is not Rank.WEEKDAY or celebration.id in FAST_DAY_ADVERBIALS

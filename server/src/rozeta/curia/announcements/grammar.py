@@ -21,7 +21,7 @@ RANK_NOUNS = {
 GENITIVE_PREFIXES = {
     "Św.": "św.",
     "Bł.": "bł.",
-    "Świętych": "Świętych",
+    "Świętych": "świętych",
     "Świętego": "Świętego",
     "Świętej": "Świętej",
     "Błogosławionych": "błogosławionych",

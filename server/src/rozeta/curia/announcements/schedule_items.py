@@ -25,6 +25,7 @@ from rozeta.parishes.types import (
 
 # With one week, the return to usual hours after a feast would also count as a change.
 BASELINE_OFFSETS = (timedelta(weeks=1), timedelta(weeks=2))
+DATES_WITH_OWN_HOURS = {(11, 2), (12, 24)}
 HOURS_PLACEHOLDER = "[uzupełnij godziny]"
 
 
@@ -41,6 +42,8 @@ def has_unusual_hours(schedule: MassSchedule, day: CalendarDay) -> bool:
     return (
         day.celebration.is_obligation
         or day.celebration.precedence == Precedence.TRIDUUM
+        or day.celebration.id == "ash_wednesday"
+        or (day.date.month, day.date.day) in DATES_WITH_OWN_HOURS
         or list_times(schedule, day.date) not in baselines
     )
 
@@ -54,11 +57,12 @@ def format_mass(mass: MassOccurrence) -> str:
 def format_hours(schedule: MassSchedule, day: date) -> str:
     masses = list_masses(schedule, day)
     if not masses:
-        is_unpublished = any(
-            item.date == day and item.status is ParishDayStatus.UNPUBLISHED
+        # A day without times may be a gap in the stored schedule, not a cancellation.
+        is_cancelled = any(
+            item.date == day and item.status is ParishDayStatus.CANCELLED
             for item in schedule.parish_days
         )
-        return HOURS_PLACEHOLDER if is_unpublished else "nie będzie Mszy Świętej"
+        return "nie będzie Mszy Świętej" if is_cancelled else HOURS_PLACEHOLDER
     hours = f"o godz. {join_words([format_mass(mass) for mass in masses])}"
     return hours if all(mass.is_confirmed for mass in masses) else f"{hours} [sprawdź godziny]"
 

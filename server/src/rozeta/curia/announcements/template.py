@@ -26,8 +26,8 @@ def build_announcement_template(
     items = [
         calendar_items.announce_sunday(week[0]),
         *calendar_items.announce_celebrations(week),
-        *calendar_items.announce_holy_days(week),
         *calendar_items.announce_customs(week),
+        *calendar_items.announce_holy_days(week),
         *calendar_items.announce_fasts(week),
         *calendar_items.announce_first_weekdays(week),
         *announce_changed_hours(session, days=days, parish_id=parish_id),

@@ -16,7 +16,7 @@ export function NameDayRow({ nameDay }: { nameDay: NameDay }) {
       trailing={
         phone ? (
           <IconButton
-            variant="gold"
+            variant="accent"
             icon="phone"
             isFilled
             label={t('clergy.addressBook.call', { name, phone })}

@@ -9,7 +9,7 @@ import { spacing } from '@/theme';
 const ROSE_SIZE = 184;
 const TEXT_INSET = 20;
 
-export function PanelHero({ name }: { name?: string }) {
+export function PanelHero({ name, hasGreeting }: { name?: string; hasGreeting: boolean }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { isCompact } = useLayout();
@@ -22,7 +22,7 @@ export function PanelHero({ name }: { name?: string }) {
         style={[styles.rose, { top: top + spacing.xs, right: visibleRoseWidth - ROSE_SIZE }]}
       />
       <ScreenHeader title={t('clergy.panel.title')} titleColor="onBrand" />
-      {name ? (
+      {hasGreeting ? (
         <View style={[styles.greeting, { paddingRight: visibleRoseWidth + spacing.xs }]}>
           <AppText variant="quote" color="onBrandAccent" maxScale={1.5}>
             {t('clergy.panel.greeting')}
@@ -39,6 +39,7 @@ export function PanelHero({ name }: { name?: string }) {
 const styles = StyleSheet.create({
   rose: { position: 'absolute' },
   greeting: {
+    minHeight: 118,
     paddingLeft: TEXT_INSET,
     paddingTop: spacing.sm,
     paddingBottom: HERO_OVERLAP + TEXT_INSET,

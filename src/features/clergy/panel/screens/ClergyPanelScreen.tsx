@@ -34,11 +34,12 @@ export function ClergyPanelScreen({ navigation }: ClergyScreenProps<'ClergyPanel
       </SkeletonGroup>
     ),
   });
+  const hasGreeting = profile !== undefined || profileQuery.isFetching;
 
   return (
     <HeroScreen
-      hero={<PanelHero name={profile?.name} />}
-      overlap={profile ? HERO_OVERLAP : -spacing.lg}
+      hero={<PanelHero name={profile?.name} hasGreeting={hasGreeting} />}
+      overlap={hasGreeting ? HERO_OVERLAP : -spacing.lg}
       onRefresh={refetchPanel}
     >
       {profile && urgentObligation && (
