@@ -7,6 +7,8 @@ const TOMASZOW_PARISHES = [
   'Parafia św. Wojciecha',
   'Parafia Świętej Trójcy',
   'Sanktuarium św. Anny',
+  // In Dąbrowa Tomaszowska, which matches because the search ignores diacritics.
+  'Parafia Świętej Trójcy',
 ];
 
 // A tall window makes the virtualized lists render enough rows to compare.

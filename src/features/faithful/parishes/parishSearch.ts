@@ -31,18 +31,21 @@ export function buildParishIndex(parishes: readonly Parish[]): IndexEntry[] {
     });
 }
 
-/** In a search of all fields, parishes that match only through their deanery come last. */
+/** Towns that start with the term come first, and matches through the deanery alone come last. */
 export function searchParishes(
   index: IndexEntry[],
   { searchTerm, searchField, type }: ParishFilter,
 ): Parish[] {
   const isMatch = createSearchMatcher(searchTerm);
-  const directMatches: Parish[] = [];
+  const townPrefix = foldText(searchTerm).trim();
+  const townMatches: Parish[] = [];
+  const otherMatches: Parish[] = [];
   const deaneryMatches: Parish[] = [];
   for (const { parish, foldedText } of index) {
     if ((type !== 'all' && parish.type !== type) || !isMatch(foldedText[searchField])) continue;
-    const isDirect = searchField !== 'all' || isMatch(`${foldedText.town} ${foldedText.patron}`);
-    (isDirect ? directMatches : deaneryMatches).push(parish);
+    if (foldedText.town.startsWith(townPrefix)) townMatches.push(parish);
+    else if (isMatch(`${foldedText.town} ${foldedText.patron}`)) otherMatches.push(parish);
+    else deaneryMatches.push(parish);
   }
-  return [...directMatches, ...deaneryMatches];
+  return [...townMatches, ...otherMatches, ...deaneryMatches];
 }
