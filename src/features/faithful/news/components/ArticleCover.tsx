@@ -12,7 +12,7 @@ function CoverPhoto({ articleId, imageUrl }: { articleId: number; imageUrl: stri
     <Image
       alt=""
       accessibilityLabel=""
-      source={{ uri: useArticleImageUri(articleId, imageUrl) }}
+      source={useArticleImageUri(articleId, imageUrl)}
       recyclingKey={imageUrl}
       transition={durations.fade}
       style={StyleSheet.absoluteFill}

@@ -29,7 +29,7 @@ function BodyImage({ url, description }: { url: string; description: string }) {
         <Image
           accessible
           accessibilityLabel={description}
-          source={{ uri }}
+          source={uri}
           onLoad={({ source }) =>
             setAspectRatio(source.width / source.height || DEFAULT_ASPECT_RATIO)
           }
