@@ -1,3 +1,4 @@
+import { storeMyParish } from '../support/parishes';
 import {
   capturePath,
   captureQueryStates,
@@ -73,7 +74,11 @@ captureQueryStates('adoration', '/adoration');
 capturePath('adoration-empty', `/adoration?date=${EMPTY_DATE}`);
 
 captureQueryStates('sacraments', '/sacraments');
-capturePath('sacrament', '/sacraments/baptism');
+captureScreen('sacrament', async (page) => {
+  await storeMyParish(page, 1);
+  await page.goto('/sacraments/baptism');
+  await waitForContent(page);
+});
 capturePath('sacrament-documents', '/sacraments/marriage', (page) =>
   page.getByRole('checkbox').first().click(),
 );
@@ -87,6 +92,13 @@ for (const [name, stepCount] of Object.entries({ examination: 0, tips: 8, hours:
     await advanceSteps(page, stepCount);
   });
 }
+
+captureScreen('confession-parish-hours', async (page) => {
+  await storeMyParish(page, 1);
+  await page.goto('/confession');
+  await advanceSteps(page, 13);
+  await waitForContent(page);
+});
 
 for (const name of ['explanations', 'sacraments', 'confession']) {
   captureScreen(`${name}-empty`, async (page) => {

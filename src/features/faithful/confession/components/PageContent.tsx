@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Paragraphs, StatusLabel, SurfaceCard } from '@/components';
+import { AppText, MessageBanner, Paragraphs, StatusLabel, SurfaceCard } from '@/components';
 import { MyParishConfessionHours } from '@/features/faithful/my-parish';
 
 import type { GuidePage } from '../pages';
@@ -50,7 +50,16 @@ export function PageContent({
           <Paragraphs text={step.questions.join('\n\n')} />
         </SurfaceCard>
       ))}
-      {kind === 'hours' && <MyParishConfessionHours />}
+      {kind === 'hours' && (
+        <>
+          <MyParishConfessionHours />
+          <MessageBanner
+            tone="info"
+            title={t('prayer.confession.otherHours.title')}
+            message={t('prayer.confession.otherHours.message')}
+          />
+        </>
+      )}
     </>
   );
 }

@@ -22,16 +22,16 @@ export function LiturgicalCalendarScreen({
   const today = useToday();
   const selectedDate = useRouteDate(route.params?.date);
   const monthQuery = useMonthQuery(selectedDate);
+  const hasTodayButton = !isLargeText && selectedDate !== today;
   const selectDate = (date: string) => navigation.setParams({ date });
   const selectMonth = (month: string) => selectDate(month === getMonthStart(today) ? today : month);
 
   return (
     <Screen>
       <ScreenHeader
-        title={t('common.more.calendar')}
+        title={t(hasTodayButton ? 'prayer.calendar.shortTitle' : 'common.more.calendar')}
         trailing={
-          !isLargeText &&
-          selectedDate !== today && (
+          hasTodayButton && (
             <LabeledButton
               variant="surface"
               size="pill"
