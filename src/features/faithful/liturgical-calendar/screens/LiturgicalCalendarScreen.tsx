@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { LabeledButton, Screen, ScreenHeader, ScreenScroll } from '@/components';
+import { LabeledButton, MonthHeader, Screen, ScreenHeader, ScreenScroll } from '@/components';
 import { useToday } from '@/hooks/useClock';
 import { useLayout } from '@/hooks/useLayout';
 import { useRouteDate } from '@/hooks/useRouteDate';
@@ -46,12 +46,17 @@ export function LiturgicalCalendarScreen({
           <CalendarList month={selectedDate} onMonthChange={selectMonth} />
         ) : (
           <>
-            <CalendarGrid
-              days={monthQuery.data?.items ?? []}
-              selectedDate={selectedDate}
-              onSelectDate={selectDate}
-              onMonthChange={selectMonth}
-            />
+            {/* An empty grid would push the error message off the screen. */}
+            {monthQuery.isLoadingError ? (
+              <MonthHeader month={selectedDate} onMonthChange={selectMonth} />
+            ) : (
+              <CalendarGrid
+                days={monthQuery.data?.items ?? []}
+                selectedDate={selectedDate}
+                onSelectDate={selectDate}
+                onMonthChange={selectMonth}
+              />
+            )}
             <DayDetails date={selectedDate} />
           </>
         )}
