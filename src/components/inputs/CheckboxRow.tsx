@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { AppPressable } from '../buttons/AppPressable';
 import { rowStyles } from '../lists/rowStyles';
 import { AppText } from '../text/AppText';
@@ -13,7 +15,11 @@ export function CheckboxRow({ label, isChecked, onToggle }: CheckboxRowProps) {
   return (
     <AppPressable role="checkbox" aria-checked={isChecked} onPress={onToggle} style={rowStyles.row}>
       <SelectionMark shape="square" isSelected={isChecked} />
-      <AppText style={rowStyles.text}>{label}</AppText>
+      <View style={rowStyles.text}>
+        <AppText maxScale={1.6} android_hyphenationFrequency="normal">
+          {label}
+        </AppText>
+      </View>
     </AppPressable>
   );
 }

@@ -20,7 +20,7 @@ export function DayBanner({ day }: { day: LiturgicalDay }) {
       <AppText variant="overline" maxScale={1.7} style={{ color: onHeroAccent }}>
         {`${formatDate(day.date, 'dayMonth')} · ${weekday}`}
       </AppText>
-      <AppText role="heading" variant="title" maxScale={1.4} style={{ color: onHero }}>
+      <AppText role="heading" variant="title" maxScale={1.2} style={{ color: onHero }}>
         {day.name}
       </AppText>
     </GradientSurface>
