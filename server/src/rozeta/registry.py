@@ -21,6 +21,7 @@ from rozeta.curia.router import router as curia_router
 from rozeta.diocese.router import router as diocese_router
 from rozeta.events.router import router as events_router
 from rozeta.guides.router import router as guides_router
+from rozeta.imports.importer import AnyImporter
 from rozeta.liturgy.adoration_importer import IMPORTERS as ADORATION_IMPORTERS
 from rozeta.liturgy.importer import IMPORTERS as LITURGY_IMPORTERS
 from rozeta.liturgy.router import router as liturgy_router
@@ -46,7 +47,7 @@ ROUTERS = (
     health_router,
 )
 
-IMPORTERS = {
+IMPORTERS: dict[str, AnyImporter] = {
     importer.kind: importer
     for importer in (
         *LITURGY_IMPORTERS,
