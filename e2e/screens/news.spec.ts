@@ -31,9 +31,11 @@ function captureWithResponse(name, path, json) {
 
 captureQueryStates('news', '/news');
 captureWithResponse('news-empty', '/news', EMPTY_LIST);
-capturePath('news-category', '/news', (page) =>
-  page.getByRole('radio', { name: 'Relacje' }).click(),
-);
+capturePath('news-category', '/news', async (page) => {
+  const largeTextFilter = page.getByRole('button', { name: /^Kategoria/ });
+  if (await largeTextFilter.isVisible()) await largeTextFilter.click();
+  await page.getByRole('radio', { name: 'Relacje' }).click();
+});
 
 captureQueryStates('article', '/articles/1');
 capturePath('article-missing', '/articles/999999');

@@ -7,7 +7,7 @@ in PostgreSQL, so losing Redis or a worker delays delivery and loses nothing.
 import logging
 
 from celery import Celery
-from celery.beat import EmbeddedService
+from celery.beat import EmbeddedService, Scheduler
 from pydantic import PositiveFloat, PositiveInt
 
 from rozeta.core.database import SessionFactory, create_database_engine, create_session_factory
@@ -67,8 +67,6 @@ def run_worker(settings: WorkerSettings) -> None:
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
         worker_concurrency=settings.worker_concurrency,
-        # The default scheduler writes a state file, which fixed intervals do not need.
-        beat_scheduler="celery.beat:Scheduler",
         beat_schedule={
             name: {"task": name, "schedule": seconds, "options": options}
             for name, seconds in intervals.items()
@@ -77,5 +75,6 @@ def run_worker(settings: WorkerSettings) -> None:
     # httpx logs request URLs at INFO, and an APNs URL contains the device token.
     logging.getLogger("httpx").setLevel(logging.WARNING)
     # Threads for the scheduler and the tasks need under half the memory of forked processes.
-    EmbeddedService(worker, thread=True).start()
+    # Unlike the default scheduler class, `Scheduler` writes no state file.
+    EmbeddedService(worker, thread=True, scheduler_cls=Scheduler).start()
     worker.worker_main(["worker", "--pool=threads", "--without-gossip", "--without-mingle"])

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { AppPressable } from '../buttons/AppPressable';
 import { Icon, type IconName } from '../icons/Icon';
 import { AppText } from '../text/AppText';
+import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import type { ChoiceProps } from './SegmentedControl';
 
 interface ChoiceChipProps {
@@ -46,8 +48,27 @@ export function ChipGroup({ children }: { children: ReactNode }) {
   return <View style={useStyles().group}>{children}</View>;
 }
 
-/** Wrapping chips, of which exactly one is selected. */
-export function FilterChips<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+/** Chips with one selection. At large text they would fill the screen, so one opens a sheet. */
+export function FilterChips<Value>(props: ChoiceProps<Value>) {
+  const { label, options, value, onChange } = props;
+  const { isLargeText } = useLayout();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  if (isLargeText) {
+    const selectedLabel = options.find((option) => option.value === value)?.label ?? label;
+    return (
+      <>
+        <ChoiceChip
+          role="button"
+          icon="sliders-horizontal"
+          label={selectedLabel}
+          aria-label={`${label}: ${selectedLabel}`}
+          onPress={() => setIsSheetOpen(true)}
+        />
+        <ChoiceSheet {...props} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      </>
+    );
+  }
   return (
     <View role="radiogroup" aria-label={label}>
       <ChipGroup>

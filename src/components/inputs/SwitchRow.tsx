@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useLayout } from '@/hooks/useLayout';
 import { createStyles, durations, radius } from '@/theme';
 
 import { AppPressable } from '../buttons/AppPressable';
@@ -18,6 +19,7 @@ interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'i
 /** The whole row is the switch, which gives it one large target and one screen-reader stop. */
 export function SwitchRow({ value, onChange, disabled, ...contentProps }: SwitchRowProps) {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durations.fade }) }],
   }));
@@ -28,9 +30,11 @@ export function SwitchRow({ value, onChange, disabled, ...contentProps }: Switch
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={rowStyles.row}
+      style={[rowStyles.row, isLargeText && styles.stackedRow]}
     >
-      <RowContent {...contentProps} />
+      <View style={[styles.content, isLargeText ? styles.stackedContent : styles.inlineContent]}>
+        <RowContent {...contentProps} />
+      </View>
       <View style={[styles.track, value && styles.activeTrack]}>
         <Animated.View style={[styles.thumb, value && styles.activeThumb, thumbStyle]} />
       </View>
@@ -39,6 +43,10 @@ export function SwitchRow({ value, onChange, disabled, ...contentProps }: Switch
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  stackedRow: { flexWrap: 'wrap', rowGap: 0 },
+  content: { flexDirection: 'row', alignItems: 'center', gap: rowStyles.row.gap },
+  inlineContent: { flex: 1 },
+  stackedContent: { width: '100%' },
   track: {
     width: 52,
     height: 32,

@@ -17,7 +17,7 @@ function BodyImage({ url, description }: { url: string; description: string }) {
   const styles = useStyles();
   const uri = useArticleImageUri(use(ArticleIdContext), url);
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
-  const [failedUri, setFailedUri] = useState<string>();
+  const [failedUri, setFailedUri] = useState<string | null>();
 
   return (
     <View style={styles.frame}>
