@@ -35,7 +35,7 @@ SOURCES = (
 
 def read_entries(source: ContentSource) -> dict[str, dict[str, object]]:
     directory = files("rozeta.guides") / "data" / source.directory
-    entries = {}
+    entries: dict[str, dict[str, object]] = {}
     for path in sorted(directory.iterdir(), key=lambda path: path.name):
         if path.name.endswith(".toml"):
             entries |= tomllib.loads(path.read_text(encoding="utf-8"))
