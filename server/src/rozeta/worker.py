@@ -5,6 +5,8 @@ in PostgreSQL, so losing Redis or a worker delays delivery and loses nothing.
 """
 
 import logging
+from threading import Thread
+from typing import cast
 
 from celery import Celery
 from celery.beat import EmbeddedService, Scheduler
@@ -76,5 +78,6 @@ def run_worker(settings: WorkerSettings) -> None:
     logging.getLogger("httpx").setLevel(logging.WARNING)
     # Threads for the scheduler and the tasks need under half the memory of forked processes.
     # Unlike the default scheduler class, `Scheduler` writes no state file.
-    EmbeddedService(worker, thread=True, scheduler_cls=Scheduler).start()
+    scheduler = EmbeddedService(worker, thread=True, scheduler_cls=Scheduler)
+    cast(Thread, scheduler).start()
     worker.worker_main(["worker", "--pool=threads", "--without-gossip", "--without-mingle"])

@@ -16,7 +16,7 @@ class RateLimiter:
     """Counts in fixed windows. It is not thread-safe, so call it from the event loop only."""
 
     def __init__(self) -> None:
-        self._counts = TTLCache[Hashable, int](MAX_COUNTER_COUNT, WINDOW_SECONDS)
+        self._counts: TTLCache[Hashable, int] = TTLCache(MAX_COUNTER_COUNT, WINDOW_SECONDS)
 
     def count_request(self, connection: HTTPConnection, *, max_per_minute: int) -> None:
         """Raise RateLimitError once the client exceeds `max_per_minute` requests to this path."""
