@@ -22,6 +22,8 @@ from rozeta.parishes.recurrence import (
 from rozeta.parishes.schemas import Feast, MassOccurrence, MassSchedule, ParishDay
 from rozeta.parishes.types import CELEBRATION_KINDS, ParishDayStatus, ServiceKind
 
+ROW_BATCH_SIZE = 1000
+
 
 class TimeRow(NamedTuple):
     """Plain columns, which load several times faster than ORM records."""
@@ -56,6 +58,8 @@ def load_weekly_times(
         .outerjoin(MassTime.church)
         .where(parish_filter, MassTime.weekday.in_(weekdays))
         .order_by(MassTime.id)
+        # Small batches free their rows before the garbage collector has to scan them.
+        .execution_options(yield_per=ROW_BATCH_SIZE)
     )
     times: dict[int, WeekdayTimes] = defaultdict(lambda: defaultdict(list))
     for weekday, time_values, *recurrence_values in session.execute(query):
@@ -84,7 +88,17 @@ def load_overrides(
 
 
 def create_occurrence(row: TimeRow, day: date, *, is_confirmed: bool) -> MassOccurrence:
-    return MassOccurrence(**row._asdict(), date=day, is_confirmed=is_confirmed)
+    return MassOccurrence(
+        parish_id=row.parish_id,
+        church_name=row.church_name,
+        date=day,
+        time=row.time,
+        end_time=row.end_time,
+        kind=row.kind,
+        note=row.note,
+        is_streamed=row.is_streamed,
+        is_confirmed=is_confirmed,
+    )
 
 
 def iterate_day_occurrences(

@@ -1,4 +1,7 @@
 import datetime
+from dataclasses import dataclass
+
+from pydantic import with_config
 
 from rozeta.core.schemas import ItemList, Schema
 from rozeta.parishes.types import ParishDayStatus, ParishType, Period, ScheduleColumn, ServiceKind
@@ -59,7 +62,10 @@ class MassTime(Schema):
     is_streamed: bool
 
 
-class MassOccurrence(Schema):
+# A response holds thousands of these, and a slotted dataclass is far cheaper than a model.
+@with_config(Schema.model_config)
+@dataclass(slots=True)
+class MassOccurrence:
     """`churchName` is null for the parish church. "24:00" is the midnight that ends `date`."""
 
     parish_id: int

@@ -140,13 +140,14 @@ export function findMasses(
   churches: ChurchEntry[],
   { dates, timeWindow, now, position }: MassCriteria,
 ): MassResult[] {
+  const selectedDates = new Set(dates);
   return churches
     .map((church) => ({
       church,
       masses: church.masses.filter(
-        (mass) => dates.includes(mass.date) && isAttendable(mass, timeWindow, now),
+        (mass) => selectedDates.has(mass.date) && isAttendable(mass, timeWindow, now),
       ),
-      unpublishedDates: church.unpublishedDates.filter((date) => dates.includes(date)),
+      unpublishedDates: church.unpublishedDates.filter((date) => selectedDates.has(date)),
       distanceKm: position && getDistanceKm(position, church.coordinates),
     }))
     .filter((result) => result.masses.length > 0 || result.unpublishedDates.length > 0)
