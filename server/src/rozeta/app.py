@@ -1,5 +1,6 @@
 """The FastAPI application factory."""
 
+import gc
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -63,6 +64,8 @@ def create_app(
 
 
 def create_production_app() -> FastAPI:
+    # A large response triggers full garbage collections, which then skip the imported modules.
+    gc.freeze()
     settings = load_settings(Settings)
     engine = create_database_engine(settings.database_url)
     return create_app(settings, session_factory=create_session_factory(engine))
