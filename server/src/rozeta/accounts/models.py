@@ -42,6 +42,25 @@ class LinkPurpose(StrEnum):
     PASSWORD_RESET = "password_reset"
 
 
+class AuditAction(StrEnum):
+    CREATE = "create"
+    UPDATE = "update"
+    DELETE = "delete"
+    IMPORT = "import"
+    EXPORT = "export"
+    SEND = "send"
+
+
+AUDIT_ACTION_LABELS = {
+    AuditAction.CREATE: "Dodanie",
+    AuditAction.UPDATE: "Zmiana",
+    AuditAction.DELETE: "Usunięcie",
+    AuditAction.IMPORT: "Import",
+    AuditAction.EXPORT: "Eksport",
+    AuditAction.SEND: "Wysyłka",
+}
+
+
 def normalize_login(login: str) -> str:
     # Phone keyboards capitalize the first letter and append a space.
     return login.strip().lower()
@@ -122,3 +141,18 @@ class SignInCounter(Base):
     key: Mapped[str] = mapped_column(primary_key=True)
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class AuditEntry(Base):
+    __tablename__ = "audit_entries"
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    account_id: Mapped[int | None] = mapped_column(
+        ForeignKey(Account.id, ondelete="SET NULL"), index=True
+    )
+    # A copy of `Account.login`, which outlives the deletion of the account.
+    account_login: Mapped[str]
+    action: Mapped[AuditAction]
+    subject: Mapped[str]
+    details: Mapped[str | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_now, index=True)

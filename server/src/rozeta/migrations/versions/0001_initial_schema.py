@@ -1137,6 +1137,43 @@ def upgrade() -> None:
         op.f("ix_account_sessions_account_id"), "account_sessions", ["account_id"], unique=False
     )
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("account_id", sa.Integer(), nullable=True),
+        sa.Column("account_login", sa.Text(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "create",
+                "update",
+                "delete",
+                "import",
+                "export",
+                "send",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("details", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_audit_entries_account_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_account_id"), "audit_entries", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at"), "audit_entries", ["created_at"], unique=False
+    )
+    op.create_table(
         "password_links",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("account_id", sa.Integer(), nullable=False),
