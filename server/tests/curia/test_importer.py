@@ -40,6 +40,8 @@ def list_amounts(session):
         ("-19,99 zł", -1999),
         ("−0,07zł", -7),
         ("+850 PLN", 85000),
+        ("(19,99)", -1999),
+        ("19,99- zł", -1999),
         ("PLN -5", -500),
         ("1.234,50", 123450),
         ("1,234.50", 123450),
@@ -52,7 +54,20 @@ def test_amount_is_parsed_exactly(text, expected_grosze):
 
 
 @pytest.mark.parametrize(
-    "text", ["1.234", "1,000", "0,9951", "12 34", "5 EUR", "NaN", "1e3", "--5", "999999999999"]
+    "text",
+    [
+        "1.234",
+        "1,000",
+        "0,9951",
+        "12 34",
+        "5 EUR",
+        "NaN",
+        "1e3",
+        "--5",
+        "-5-",
+        "20,-",
+        "999999999999",
+    ],
 )
 def test_ambiguous_or_invalid_amount_is_refused(text):
     with pytest.raises(InvalidInputError):

@@ -8,6 +8,8 @@ from rozeta.core.text import fold_text
 from rozeta.curia.models import validate_amount
 
 CURRENCY = re.compile(r"^(?:zl|pln) ?| ?(?:zl\.?|pln)$")
+# Accounting programs write a charge as "(19,99)" or "19,99-". In "20,-" the dash means no grosze.
+ACCOUNTING_NEGATIVE = re.compile(r"^\((\d.*)\)$|^(.*\d)-$")
 # A point or comma groups thousands only before the other one, since "1.234" is ambiguous.
 AMOUNT = re.compile(
     r"""
@@ -28,7 +30,8 @@ FLOAT_TOLERANCE_GROSZE = Decimal("0.00001")
 
 def parse_grosze(text: str) -> int:
     """Read "1 234,50", "-19,99 zł" or "1234.5". A fraction of a grosz is an error."""
-    if match := AMOUNT.fullmatch(CURRENCY.sub("", fold_text(text))):
+    number_text = ACCOUNTING_NEGATIVE.sub(r"-\1\2", CURRENCY.sub("", fold_text(text)))
+    if match := AMOUNT.fullmatch(number_text):
         whole = re.sub(r"\D", "", match["whole"])
         exact_grosze = Decimal(f"{whole}.{match['fraction'] or 0}") * 100
         grosze = round(exact_grosze)
