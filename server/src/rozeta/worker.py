@@ -68,6 +68,8 @@ def run_worker(settings: WorkerSettings) -> None:
         broker_url=settings.redis_url,
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
+        # A lost trigger needs no redelivery, and restoring one during an outage crashes kombu.
+        broker_transport_options={"ack_emulation": False},
         worker_concurrency=settings.worker_concurrency,
         beat_schedule={
             name: {"task": name, "schedule": seconds, "options": options}
