@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum
 
 from pydantic import validate_email
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, Connection, ForeignKey, event, inspect, update
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from rozeta.clergy.models import Clergy
@@ -83,6 +83,8 @@ class Account(Base):
     # None until the invitation is accepted.
     password_hash: Mapped[str | None]
     is_active: Mapped[bool] = mapped_column(default=True)
+    # Applies to `Clergy.parish_id`. Set it with `service.set_parish_permission`.
+    can_edit_parish: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     last_signed_in_at: Mapped[datetime | None]
 
@@ -109,6 +111,15 @@ class Account(Base):
                 polish="Podaj poprawny adres e-mail.",
                 field=field,
             ) from None
+
+
+@event.listens_for(Clergy, "after_update")
+def revoke_parish_permission_on_transfer(_: object, connection: Connection, clergy: Clergy) -> None:
+    """A mapper event covers every writer of `Clergy.parish_id`, such as the admin and imports."""
+    if inspect(clergy).attrs.parish_id.history.has_changes():
+        connection.execute(
+            update(Account).where(Account.clergy_id == clergy.id).values(can_edit_parish=False)
+        )
 
 
 class AccountSession(Base):

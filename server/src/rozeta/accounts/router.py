@@ -60,4 +60,5 @@ def get_profile(database: Database, caller: CurrentCaller) -> Profile:
             login=caller.account.login,
             name=clergy.name,
             parish_id=clergy.parish_id,
+            can_edit_parish=caller.account.can_edit_parish and clergy.parish_id is not None,
         )

@@ -30,6 +30,7 @@ class Profile(Schema):
     login: str
     name: str
     parish_id: int | None
+    can_edit_parish: bool
 
 
 class Clergy(PublicClergy):

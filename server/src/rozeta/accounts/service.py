@@ -1,6 +1,6 @@
 """Rules for creating and changing accounts."""
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from rozeta.accounts.models import Account, AccountSession, PasswordLink, Role, normalize_login
@@ -76,9 +76,28 @@ def update_account(
         "clergy_id": clergy_id,
         "email": email or None,
         "is_active": is_active,
+        "can_edit_parish": account.can_edit_parish and clergy_id == account.clergy_id,
     }
     if assign_fields(account, values):
         revoke_credentials(session, account=account)
+
+
+def set_parish_permission(session: Session, *, account: Account, is_allowed: bool) -> None:
+    """Grant or revoke the editing of the priest's current parish. His sessions stay valid."""
+    if is_allowed:
+        # The row lock keeps a concurrent transfer from missing this grant.
+        parish_id = session.scalar(
+            select(Clergy.parish_id).where(Clergy.id == account.clergy_id).with_for_update()
+        )
+        if parish_id is None:
+            raise InvalidInputError(
+                f"Account {account.login!r} has no clergy record with a parish_id.",
+                polish="Najpierw przypisz temu duchownemu parafię.",
+                field="can_edit_parish",
+            )
+    session.execute(
+        update(Account).where(Account.id == account.id).values(can_edit_parish=is_allowed)
+    )
 
 
 def delete_account(session: Session, *, account: Account) -> None:
