@@ -19,6 +19,11 @@ from rozeta.registry import ROUTERS
 from rozeta.settings import Settings, load_settings
 
 MAX_BODY_BYTES = 256 * 1024
+# Without `content`, a route that returns a file would document its errors as that file type.
+ERROR_RESPONSE = {
+    "model": ErrorResponse,
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
+}
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -32,7 +37,7 @@ def create_api() -> FastAPI:
         title="Rozeta",
         version=version("rozeta"),
         generate_unique_id_function=get_operation_id,
-        responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
+        responses={"4XX": ERROR_RESPONSE, 503: ERROR_RESPONSE},
         # Both documentation pages load their scripts from other hosts.
         docs_url=None,
         redoc_url=None,

@@ -8,7 +8,6 @@ import typer
 import uvicorn
 
 from rozeta.accounts.commands import commands as account_commands
-from rozeta.app import create_api
 from rozeta.core.command_line import begin_command_session
 from rozeta.core.errors import DomainError
 from rozeta.guides.commands import commands as content_commands
@@ -93,5 +92,8 @@ def start_worker() -> None:
 @app.command("export-openapi")
 def export_openapi(file: Path) -> None:
     """Write the OpenAPI document to FILE."""
+    # A module-level import would load the admin for every other command.
+    from rozeta.app import create_api
+
     document = json.dumps(create_api().openapi(), ensure_ascii=False, indent=2)
     file.write_text(document + "\n", encoding="utf-8")

@@ -8,7 +8,12 @@ from dev.server.fixtures import seed_fixtures
 from dev.server.process import run_server
 from rozeta.accounts.models import Account
 
-CHECKS = "not_a_server_error,status_code_conformance,content_type_conformance,response_schema_conformance"
+CHECKS = [
+    "not_a_server_error",
+    "status_code_conformance",
+    "content_type_conformance",
+    "response_schema_conformance",
+]
 
 
 @pytest.mark.parametrize("is_signed_in", [False, True])
@@ -21,7 +26,7 @@ def test_schemathesis_finds_no_server_error_or_schema_mismatch(
         "--seed=1",
         "--max-examples=25",
         "--phases=coverage,fuzzing",
-        f"--checks={CHECKS}",
+        f"--checks={','.join(CHECKS)}",
         "--suppress-health-check=all",
     ]
     if is_signed_in:

@@ -1,11 +1,9 @@
 """Password rules and Argon2id hashing."""
 
-import secrets
 import threading
 import unicodedata
 
-from cryptography.exceptions import InvalidKey
-from cryptography.hazmat.primitives.kdf.argon2 import Argon2id
+from passlib.context import CryptContext
 
 from rozeta.core.errors import InvalidInputError
 
@@ -13,6 +11,9 @@ MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 200
 MIN_DISTINCT_CHARACTER_COUNT = 5
 
+password_context = CryptContext(
+    schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1
+)
 # Bounds the memory that a burst of sign-ins takes in one process.
 verification_semaphore = threading.BoundedSemaphore(4)
 
@@ -41,20 +42,10 @@ def encode_password(password: str) -> bytes:
 
 def hash_password(password: str) -> str:
     """Return a PHC string, which records the salt and the cost: 19 MiB and two passes."""
-    argon2 = Argon2id(
-        salt=secrets.token_bytes(16), length=32, iterations=2, lanes=1, memory_cost=19 * 1024
-    )
-    return argon2.derive_phc_encoded(encode_password(password))
+    return str(password_context.hash(encode_password(password)))
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
+    """A `password_hash` of None costs the same work, so response times do not reveal logins."""
     with verification_semaphore:
-        if password_hash is None:
-            # The same work as a verification, so that response times do not reveal logins.
-            hash_password(password)
-            return False
-        try:
-            Argon2id.verify_phc_encoded(encode_password(password), password_hash)
-        except InvalidKey:
-            return False
-        return True
+        return bool(password_context.verify(encode_password(password), password_hash))
