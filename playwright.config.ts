@@ -3,22 +3,22 @@ import { execSync } from 'node:child_process';
 
 import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/servers';
 
-const REGULAR_PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 320, height: 640 };
-
 function findChromium(): string {
   return (
     process.env.CHROMIUM_PATH ??
-    execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim()
+    execSync(
+      'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser',
+      { encoding: 'utf8' },
+    ).trim()
   );
 }
 
-function createScreenProject(name: string, use: object) {
+function createScreenProject(name: string, textScale: number) {
   return {
     name: `screens-${name}`,
     testDir: 'e2e/screens',
     fullyParallel: true,
-    use: { locale: 'pl-PL', ...use },
+    use: { locale: 'pl-PL', textScale },
   };
 }
 
@@ -29,7 +29,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     baseURL: PREVIEW_URL,
-    viewport: REGULAR_PHONE,
+    viewport: { width: 390, height: 844 },
     // The app must show Warsaw dates and times in any device zone.
     timezoneId: 'America/Chicago',
     actionTimeout: 20_000,
@@ -46,11 +46,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance', use: { locale: 'en-GB' } },
-    createScreenProject('light', { colorScheme: 'light' }),
-    createScreenProject('dark', { colorScheme: 'dark' }),
-    createScreenProject('small-light', { colorScheme: 'light', viewport: SMALL_PHONE }),
-    createScreenProject('small-dark', { colorScheme: 'dark', viewport: SMALL_PHONE }),
-    createScreenProject('large-text', { viewport: SMALL_PHONE, textScale: 2 }),
+    createScreenProject('regular-text', 1),
+    createScreenProject('large-text', 2),
   ],
   webServer: [
     {

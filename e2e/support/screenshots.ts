@@ -4,8 +4,23 @@ import { expect, setOffline, test } from './fixtures';
 import { findLayoutFaults } from './layoutAudit';
 import { API_URL } from './servers';
 
-const SETTLE_DELAY_MS = 600;
+const SETTLE_DELAY_MS = 400;
 const MAX_FULL_HEIGHT = 2600;
+const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 640 }, insets: { top: 20, bottom: 0 } };
+// The theme and the size change live, so one page load serves all four.
+const VARIANTS = [
+  { suffix: 'light', phone: REGULAR_PHONE, colorScheme: 'light' },
+  { suffix: 'dark', phone: REGULAR_PHONE, colorScheme: 'dark' },
+  { suffix: 'small-dark', phone: SMALL_PHONE, colorScheme: 'dark' },
+  { suffix: 'small-light', phone: SMALL_PHONE, colorScheme: 'light', hasFullVersion: true },
+];
+const LARGE_TEXT_VARIANT = {
+  suffix: 'large-text',
+  phone: SMALL_PHONE,
+  colorScheme: 'light',
+  hasFullVersion: true,
+};
 
 export async function findSeriousViolations(page) {
   // A phone scrolls by touch, so its scroll views need no keyboard focus.
@@ -30,34 +45,47 @@ function measureHiddenHeight() {
   return Math.max(0, ...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
 }
 
-/**
- * Saves `screenshots/<name>.<project>.png` once `openScreen` resolves, and audits the screen.
- * A screen that scrolls also gets `screenshots/full/<name>.<project>.png`.
- */
+async function emulatePhone(page, devTools, { viewport, insets }) {
+  await page.setViewportSize(viewport);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+async function saveScreenshot(page, fileName) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: `screenshots/${fileName}.png` });
+}
+
+/** Grows the viewport to the content, which also makes virtualized lists render their rows. */
+async function saveFullScreenshot(page, fileName) {
+  const { width, height } = page.viewportSize();
+  const hiddenHeight = await page.evaluate(measureHiddenHeight);
+  if (hiddenHeight === 0) return;
+  await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, MAX_FULL_HEIGHT) });
+  await saveScreenshot(page, `full/${fileName}`);
+}
+
+/** Saves and audits `screenshots/<name>.<variant>.png` once `openScreen` resolves. */
 export function captureScreen(name, openScreen) {
-  test(name, async ({ page, api, viewport }, { project }) => {
-    const fileName = `${name}.${project.name.replace('screens-', '')}.png`;
-    const isRegularPhone = viewport.height > 700;
-    const insets = isRegularPhone ? { top: 47, bottom: 24 } : { top: 20, bottom: 0 };
+  test(name, async ({ page, api, textScale }) => {
+    const variants = textScale === 1 ? VARIANTS : [LARGE_TEXT_VARIANT];
     const devTools = await page.context().newCDPSession(page);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-
+    await emulatePhone(page, devTools, variants[0].phone);
+    // Without a request timeout, a loading state lasts through all the variants.
+    await page.addInitScript(() =>
+      Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} }),
+    );
     await openScreen(page, api);
-    await page.waitForTimeout(SETTLE_DELAY_MS);
-    await page.screenshot({ path: `screenshots/${fileName}` });
 
-    const hiddenHeight = await page.evaluate(measureHiddenHeight);
-    if (hiddenHeight > 0) {
-      await page.setViewportSize({
-        width: viewport.width,
-        height: Math.min(viewport.height + hiddenHeight, MAX_FULL_HEIGHT),
-      });
-      await page.waitForTimeout(SETTLE_DELAY_MS);
-      await page.screenshot({ path: `screenshots/full/${fileName}` });
+    for (const { suffix, phone, colorScheme, hasFullVersion } of variants) {
+      await emulatePhone(page, devTools, phone);
+      await page.emulateMedia({ colorScheme });
+      await saveScreenshot(page, `${name}.${suffix}`);
+      // Roles, names and contrast do not depend on the screen size.
+      if (phone === REGULAR_PHONE)
+        expect.soft(await findSeriousViolations(page), suffix).toEqual([]);
+      if (hasFullVersion) await saveFullScreenshot(page, `${name}.${suffix}`);
+      expect.soft(await page.evaluate(findLayoutFaults), suffix).toEqual([]);
     }
-    expect.soft(await page.evaluate(findLayoutFaults)).toEqual([]);
-    // Roles, names and contrast do not depend on the screen size.
-    if (isRegularPhone) expect.soft(await findSeriousViolations(page)).toEqual([]);
   });
 }
 
