@@ -56,6 +56,8 @@ def test_separators_and_markers_are_ignored(cell):
         ("9.00 /Zimna Woda/, 11.00 - kaplica w Ulowie", ["Zimna Woda", "kaplica w Ulowie"]),
         ("7.00, 15.00, Majdan: 9.00, 14.00", [None, None, "Majdan", "Majdan"]),
         ("kościół parafialny: 8.00; filia: 9.30", [None, "filia"]),
+        ("kościół: 8.00; kaplica Złomy: 9.30", [None, "kaplica Złomy"]),
+        ("8.00 (Nowe Malice), 9.30 (w Osuchach)", ["Nowe Malice", "w Osuchach"]),
     ],
 )
 def test_times_belong_to_their_church(cell, expected_churches):
@@ -143,6 +145,58 @@ def test_summer_and_winter_hours_complement_each_other(cell, expected_periods):
 )  # fmt: skip
 def test_ambiguous_cell_is_rejected(cell):
     with pytest.raises(ScheduleCellError):
+        parse_weekdays(cell)
+
+
+@pytest.mark.parametrize(
+    "phrase",
+    [
+        "Wypominki", "Procesja Fatimska", "Sakrament Pokuty", "Anioł Pański", "Majowe", "Chrzciny",
+        "Krąg Biblijny", "Biuro Parafialne", "Nowak", "Kowalski", "Proboszcz", "Nowy Rok",
+        "Wszystkich Świętych", "Wielki Piątek", "Środa Popielcowa", "Sezonowo", "Zazwyczaj",
+        "Remont", "YouTube", "w Oktawie", "kaplica Litania",
+    ],
+)  # fmt: skip
+def test_capitalized_phrase_that_names_no_church_is_rejected(phrase):
+    with pytest.raises(ScheduleCellError):
+        parse_weekdays(f"7.00, 9.00, 17.00 ({phrase})")
+
+
+@pytest.mark.parametrize(
+    "remark",
+    ["w piątek dla młodzieży", "transmisja w Adwencie", "zimą w kaplicy", "w czwartek kaplica"],
+)
+def test_limit_that_may_cover_only_the_description_is_rejected(remark):
+    with pytest.raises(ScheduleCellError, match="only its description"):
+        parse_weekdays(f"7.00, 12.00, 18.00 ({remark})")
+
+
+@pytest.mark.parametrize(
+    "cell",
+    [
+        "7.00, 9.00; 10.30, 16.00 (kaplica)",
+        "8.00, 11.00 - kościół parafialny, 9.30, 15.00 - Ulów",
+        "8.00, 11.00, 18.00 (latem); 9.00, 12.00, 16.00 (zimą)",
+        "6.30, 7.00, 18.00 (pn-pt)",
+    ],
+)
+def test_qualifier_that_may_cover_a_whole_list_is_rejected(cell):
+    with pytest.raises(ScheduleCellError, match="whole list"):
+        parse_weekdays(cell)
+
+
+@pytest.mark.parametrize(
+    ("cell", "expected_message"),
+    [
+        ("dni powszednie 18.00; sobota 8.00", "additional Mass or a replacement"),
+        ("18.00 (oprócz wtorku, sobota 17.00)", "exception can belong"),
+        ("17.00 (X-III), 18.00 (III-X)", "overlap at both ends"),
+        ("Ulów 9.30, 8.00, 11.00", "may or may not cover 08:00"),
+        ("suma 12.00, 18.00", "may or may not cover 18:00"),
+    ],
+)
+def test_cell_with_a_second_reading_is_rejected(cell, expected_message):
+    with pytest.raises(ScheduleCellError, match=expected_message):
         parse_weekdays(cell)
 
 

@@ -7,9 +7,10 @@ from functools import cache, reduce
 
 from lark import Lark, Token, Tree, UnexpectedInput
 
+from rozeta.parishes.schedule_cells.ambiguity import validate_remark
+from rozeta.parishes.schedule_cells.churches import parse_church
 from rozeta.parishes.schedule_cells.seasons import parse_season
 from rozeta.parishes.schedule_cells.types import (
-    PARISH_CHURCH,
     WORKDAYS,
     Entry,
     Item,
@@ -17,8 +18,12 @@ from rozeta.parishes.schedule_cells.types import (
     Qualifiers,
     ScheduleCellError,
 )
-from rozeta.parishes.schedule_cells.vocabulary import PARISH_CHURCH_NAME, TERMINALS
-from rozeta.parishes.schedule_cells.weekdays import parse_monthly_weekday, parse_weekday_list
+from rozeta.parishes.schedule_cells.vocabulary import TERMINALS
+from rozeta.parishes.schedule_cells.weekdays import (
+    EXCEPT,
+    parse_monthly_weekday,
+    parse_weekday_list,
+)
 
 GRAMMAR = """
 start: clause (_SEMICOLON clause)*
@@ -89,8 +94,7 @@ def read_qualifier(token: Token, text: str) -> Qualifiers:
         case "NOTE":
             return Qualifiers(note=original_text)
         case "CHURCH":
-            is_parish_church = re.fullmatch(PARISH_CHURCH_NAME, folded_text)
-            return Qualifiers(church_name=PARISH_CHURCH if is_parish_church else original_text)
+            return parse_church(folded_text, original_text)
     return CONSTANT_QUALIFIERS[token.type]
 
 
@@ -107,7 +111,10 @@ def apply_brackets(item: Item, node: Node, text: str) -> Item:
         qualifiers = read_qualifiers(bracket, text)
         times = [read_time(token, text) for token in list_tokens(bracket) if token.type == "TIME"]
         if not times:
+            validate_remark(qualifiers)
             item = replace(item, qualifiers=item.qualifiers.merge_with(qualifiers))
+        elif any(re.match(EXCEPT, token.lower()) for token in list_tokens(bracket)):
+            raise ScheduleCellError(f"An exception can belong to {item.time} or to {times[0]}.")
         elif len(times) == 1 and item.alternative is None:
             item = replace(item, alternative=QualifiedTime(times[0], qualifiers))
         else:
@@ -132,7 +139,9 @@ def read_entry(node: Node, text: str) -> Entry:
         for child in list_subtrees(node, "item")
     ]
     for suffix in list_subtrees(node, "suffix"):
-        qualifiers = items[-1].qualifiers.merge_with(read_qualifiers(suffix, text))
+        remark = read_qualifiers(suffix, text)
+        validate_remark(remark)
+        qualifiers = items[-1].qualifiers.merge_with(remark)
         items[-1] = apply_brackets(replace(items[-1], qualifiers=qualifiers), suffix, text)
     validate_adjacent_items(node, items)
     headings = list_subtrees(node, "heading")

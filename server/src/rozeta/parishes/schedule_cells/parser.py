@@ -8,6 +8,7 @@ from rozeta.parishes.schedule_cells import ambiguity
 from rozeta.parishes.schedule_cells.grammar import read_clauses
 from rozeta.parishes.schedule_cells.seasons import invert_season
 from rozeta.parishes.schedule_cells.types import (
+    VIGIL_NOTE,
     WORKDAYS,
     Entry,
     Item,
@@ -21,7 +22,6 @@ from rozeta.parishes.validation import MAX_NAME_LENGTH
 
 MAX_CELL_LENGTH = 2000
 EARLIEST_VIGIL_TIME = "15:00"
-VIGIL_NOTE = "liturgia niedzielna"
 COLUMN_DAYS = {ScheduleColumn.SUNDAY: frozenset({SUNDAY}), ScheduleColumn.WEEKDAY: WORKDAYS}
 NO_HEADING = Qualifiers()
 
@@ -34,13 +34,15 @@ def iterate_headed_items(clauses: list[list[Entry]]) -> Iterator[tuple[Qualifier
         can_continue = heading == NO_HEADING
         previous_time = None
         for entry in clause:
+            # In "Ulów 9.30, 8.00, 11.00", the earlier time may start the parish church's list.
+            is_restart = previous_time is not None and entry.items[0].time < previous_time
             if entry.heading:
                 ambiguity.validate_heading_change(heading, entry.heading)
                 # In "8.00, kaplica 9.30, 11.00", the heading may cover only its first time.
                 is_inside_list = previous_time is not None and previous_time < entry.items[0].time
-                can_continue = not is_inside_list
+                can_continue = not (is_inside_list or entry.heading.note)
                 heading = entry.heading
-            elif not can_continue:
+            elif not can_continue or (heading.church_name and is_restart):
                 raise ScheduleCellError(f"A heading may or may not cover {entry.items[0].time}.")
             previous_time = entry.items[-1].time
             for item in entry.items:
@@ -50,6 +52,8 @@ def iterate_headed_items(clauses: list[list[Entry]]) -> Iterator[tuple[Qualifier
 def resolve_items(clauses: list[list[Entry]], column_days: frozenset[int]) -> list[Item]:
     headed_items = list(iterate_headed_items(clauses))
     items = [item for _, item in headed_items]
+    ambiguity.validate_trailing_qualifiers(clauses)
+    ambiguity.validate_windows(items)
     for heading, item in headed_items:
         ambiguity.validate_limited_time(item, heading, items, column_days)
     return items

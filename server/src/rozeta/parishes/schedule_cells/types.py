@@ -6,6 +6,7 @@ from rozeta.parishes.recurrence import Recurrence
 
 WORKDAYS = frozenset(range(1, 7))
 PARISH_CHURCH = ""
+VIGIL_NOTE = "liturgia niedzielna"
 
 
 class ScheduleCellError(InvalidInputError):

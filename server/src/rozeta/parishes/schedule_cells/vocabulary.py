@@ -1,6 +1,7 @@
 """The grammar's terminals. They match text without diacritics and with single spaces."""
 
 from rozeta.parishes.schedule_cells import seasons, weekdays
+from rozeta.parishes.schedule_cells.churches import CHURCH_NOUN
 
 HOUR_MARKER = r"(?:o )?(?:godz(?:ina|inie|iny)?|g)\b\.?:? ?|o "
 TIME = rf"(?:{HOUR_MARKER})?[0-9][0-9]?(?:[.:] ?|,)[0-5][05](?![0-9])"
@@ -18,11 +19,12 @@ RESERVED_WORD = (
     r"|msz[aey]\b|godz\b|godzin|wieczor|poludni|codzien|okresow|nieregular|czasem|czasami|zwykle"
     r"|odwolan|nieczynn|zawieszon|wedlug|oprocz|dodatkow|kancelari|transmisj|nabozenstw|nieszpor"
     r"|rozaniec\b|gorzkie|droga\b|nowenn|koronk|adoracj|spowied|pasterk|rezurekcj|wielkanoc|wigili"
-    r"|rorat|odpust|chrzest|chrzty|majowk|apel\b)"
-)
-CHURCH_NOUN = (
-    r"(?i:(?:(?:dolny|gorny)m? )?kosci(?:ol|ele)|k-l|kaplic[ay]|fili[aei]|szpitalu?|klasztor(?:ze)?"
-    r"|szko(?:la|le))\b"
+    r"|rorat|odpust|chrzest|chrzty|chrzcin|majowk|apel\b"
+    r"|wypomin|procesj|litani|jutrzni|wystawieni|czuwani|kazani|katechez|spotkani|modlitw|intencj"
+    r"|slub(?:y|u|ow|n[ae])?\b|pogrzeb|rocznic|zbiorow|popiel(?:ec|cow)|palmow|oktaw|uroczyst"
+    r"|rekolekc|sezon|wyjatkow|tymczasow|chwilow|dawniej|remon(?:t|cie)|zmian|lacin|feri[ai]"
+    r"|(?:majow|czerwcow|rozancow|pazdziernikow|adwentow|zimow|plenerow|polow)[ae]\b"
+    r"|internet|internecie|facebook|radi[ou]\b)"
 )
 CHURCH_ADJECTIVE = r"(?:filialn|parafialn|szpitaln|cmentarn|zdrojow|pomocnicz)(?:a|ej|ym?)\b"
 PROPER_NAME = rf"(?:(?:Kol|Ap|Sw|Najsw)\. ?)?(?!{RESERVED_WORD})[A-Z][A-Za-z]+\b"
@@ -31,7 +33,6 @@ CHURCH = (
     rf"(?![IVX]+\b)(?:[Ww]e? |pw\. )?(?:{CHURCH_NOUN}|{PROPER_NAME})"
     rf"(?:{NAME_LINK}(?:{CHURCH_NOUN}|{CHURCH_ADJECTIVE}|{PROPER_NAME})){{0,6}}"
 )
-PARISH_CHURCH_NAME = r"(?:w )?kosci(?:ol|ele) parafialnym?|fara|parafia"
 
 # In order of priority. Only CHURCH is case-sensitive.
 TERMINALS = {
