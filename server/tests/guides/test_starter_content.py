@@ -120,3 +120,12 @@ def test_first_run_keeps_a_text_that_an_editor_wrote_earlier(run_cli, client):
 
     assert run_cli("seed-content").exit_code == 0
     assert client.get("/saints/agnes_of_rome_virgin").json()["message"] == "Tekst kurii"
+
+
+def test_prayer_that_ends_with_the_son_takes_the_relative_conclusion(starter_content, session):
+    conclusions = filter(None, session.scalars(select(PrayerSet.conclusion)))
+
+    assert {text.partition("Twój Syn. ")[2] for text in conclusions} == {
+        "",
+        "Który żyje i króluje na wieki wieków. Amen.",
+    }
