@@ -11,6 +11,7 @@ import rozeta.liturgical_calendar.models
 import rozeta.liturgy.models
 import rozeta.news.models
 import rozeta.notifications.models
+import rozeta.parish_editing.models
 import rozeta.parishes.models
 import rozeta.usage.models  # noqa: F401
 from rozeta.accounts.router import router as accounts_router
@@ -28,6 +29,7 @@ from rozeta.liturgy.router import router as liturgy_router
 from rozeta.live.router import router as live_router
 from rozeta.news.router import router as news_router
 from rozeta.notifications.router import router as notifications_router
+from rozeta.parish_editing.router import router as parish_editing_router
 from rozeta.parishes.importer import IMPORTERS as PARISHES_IMPORTERS
 from rozeta.parishes.router import router as parishes_router
 from rozeta.usage.router import router as usage_router
@@ -43,6 +45,7 @@ ROUTERS = (
     notifications_router,
     accounts_router,
     curia_router,
+    parish_editing_router,
     live_router,
     health_router,
 )

@@ -67,7 +67,7 @@ def test_triduum_is_unpublished_without_an_override(get_schedule, parish, day):
 
 def test_schedule_names_its_feasts(get_schedule):
     assert get_schedule("2027-02-10")["feasts"] == [
-        {"date": "2027-02-10", "name": "Środa Popielcowa"}
+        {"date": "2027-02-10", "name": "Środa Popielcowa", "isObligation": False}
     ]
 
 

@@ -13,6 +13,7 @@ from rozeta.core.schemas import PathId, SupportedDate
 from rozeta.core.storage import MediaStorage
 from rozeta.curia import documents, name_days, retreats, schemas, service
 from rozeta.curia.announcements.template import build_announcement_template
+from rozeta.parishes.bulletin import find_announcement_body
 
 Cursor = Annotated[str | None, Query(pattern=r"^[0-9]{1,9}$")]
 
@@ -127,4 +128,9 @@ def get_announcement_template(
     """`date` must be a Sunday."""
     with database() as session:
         parish_id = get_record(session, Clergy, caller.clergy_id).parish_id
-        return build_announcement_template(session, sunday=date, parish_id=parish_id)
+        template = build_announcement_template(session, sunday=date, parish_id=parish_id)
+        if parish_id and caller.account.can_edit_parish:
+            template.published_body = find_announcement_body(
+                session, parish_id=parish_id, week_of=date
+            )
+        return template

@@ -98,7 +98,10 @@ class NameDayList(ItemList[NameDay]):
 
 
 class AnnouncementTemplate(Schema):
+    """`publishedBody` is the week's published text, for a priest who may correct it."""
+
     date: datetime.date
     title: str
     subtitle: str
     body: str
+    published_body: str | None = None

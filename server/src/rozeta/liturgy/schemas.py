@@ -103,8 +103,16 @@ class LiturgicalDay(Schema):
     revision: str
 
 
+class HolyDay(Schema):
+    date: datetime.date
+    name: str
+
+
 class DayBundle(Schema):
+    """`holyDay` is a holy day of obligation on this day or the next, unless it is a Sunday."""
+
     day: LiturgicalDay
+    holy_day: HolyDay | None
     formularies: list[Formulary]
     saints: list[Saint]
     reflections: list[Reflection]

@@ -21,6 +21,7 @@ from rozeta.liturgy.saints import build_saint, list_saint_celebrations, load_sai
 from rozeta.liturgy.schemas import (
     DayBundle,
     Formulary,
+    HolyDay,
     LectioPrompts,
     LiturgicalDay,
     Memorial,
@@ -60,6 +61,13 @@ def select_primary_mass(masses: list[Mass], choice: PrimaryMass | None) -> Mass:
     return next(
         (mass for mass in masses if mass.key == chosen_key and not mass.is_anticipated), masses[0]
     )
+
+
+def find_weekday_holy_day(days: Iterable[CalendarDay]) -> HolyDay | None:
+    for day in days:
+        if day.is_holy_day_of_obligation and not day.is_sunday:
+            return HolyDay(date=day.date, name=day.celebration.name)
+    return None
 
 
 def build_day_bundle(day: CalendarDay, next_day: CalendarDay, sources: BundleSources) -> DayBundle:
@@ -102,6 +110,7 @@ def build_day_bundle(day: CalendarDay, next_day: CalendarDay, sources: BundleSou
     )
     bundle = DayBundle(
         day=liturgical_day,
+        holy_day=find_weekday_holy_day([day, next_day]),
         formularies=formularies,
         saints=saints,
         reflections=sources.reflections[day.date],

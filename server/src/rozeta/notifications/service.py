@@ -65,3 +65,12 @@ def cancel_push(session: Session, *, key: str) -> None:
     session.execute(
         delete(PushMessage).where(PushMessage.key == key, PushMessage.dispatched_at.is_(None))
     )
+
+
+def cancel_push_by_prefix(session: Session, *, key_prefix: str) -> None:
+    """Remove the undispatched messages whose key starts with `key_prefix`."""
+    session.execute(
+        delete(PushMessage).where(
+            PushMessage.key.startswith(key_prefix), PushMessage.dispatched_at.is_(None)
+        )
+    )

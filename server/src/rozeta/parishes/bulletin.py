@@ -93,6 +93,11 @@ def list_announcements(session: Session, *, parish_id: int) -> list[schemas.Anno
     return [schemas.Announcement.model_validate(record) for record in session.scalars(query)]
 
 
+def find_announcement_body(session: Session, *, parish_id: int, week_of: date) -> str | None:
+    sunday = get_week_sunday(week_of)
+    return session.scalar(select(Announcement.body).filter_by(parish_id=parish_id, week_of=sunday))
+
+
 def publish_announcement(
     session: Session, *, parish_id: int, week_of: date, body: str
 ) -> Announcement:

@@ -150,7 +150,11 @@ def resolve_mass_occurrences(
     )
     overrides = load_overrides(session, parish_filter, start_date, end_date)
 
-    feasts = [Feast(date=day.date, name=day.celebration.name) for day in days if is_feast(day)]
+    feasts = [
+        Feast(date=day.date, name=day.celebration.name, is_obligation=day.celebration.is_obligation)
+        for day in days
+        if is_feast(day)
+    ]
     schedule = MassSchedule(
         start_date=start_date, end_date=end_date, items=[], parish_days=[], feasts=feasts
     )

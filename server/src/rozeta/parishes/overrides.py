@@ -63,24 +63,33 @@ def replace_day_override(
     return override
 
 
-def list_day_times(session: Session, *, parish_id: int, day: date) -> list[OverrideTimeInput]:
-    """Return what the app lists on `day`, in the form that `replace_day_override` takes."""
+def list_times_by_date(
+    session: Session, *, parish_id: int, start_date: date, end_date: date
+) -> dict[date, list[OverrideTimeInput]]:
+    """Return what the app lists on each date, in the form that `replace_day_override` takes."""
     churches = session.scalars(select(Church).filter_by(parish_id=parish_id))
     church_ids = {church.name: church.id for church in churches}
     schedule = resolve_mass_occurrences(
-        session, start_date=day, end_date=day, parish_ids=[parish_id]
+        session, start_date=start_date, end_date=end_date, parish_ids=[parish_id]
     )
-    return [
-        OverrideTimeInput(
-            time=item.time,
-            kind=item.kind,
-            church_id=church_ids[item.church_name] if item.church_name else None,
-            end_time=item.end_time,
-            note=item.note,
-            is_streamed=item.is_streamed,
+    times: dict[date, list[OverrideTimeInput]] = {}
+    for item in schedule.items:
+        times.setdefault(item.date, []).append(
+            OverrideTimeInput(
+                time=item.time,
+                kind=item.kind,
+                church_id=church_ids[item.church_name] if item.church_name else None,
+                end_time=item.end_time,
+                note=item.note,
+                is_streamed=item.is_streamed,
+            )
         )
-        for item in schedule.items
-    ]
+    return times
+
+
+def list_day_times(session: Session, *, parish_id: int, day: date) -> list[OverrideTimeInput]:
+    times = list_times_by_date(session, parish_id=parish_id, start_date=day, end_date=day)
+    return times.get(day, [])
 
 
 def confirm_day_hours(session: Session, *, parish_id: int, day: date) -> DayOverride:

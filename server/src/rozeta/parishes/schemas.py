@@ -90,6 +90,7 @@ class Feast(Schema):
 
     date: datetime.date
     name: str
+    is_obligation: bool
 
 
 class MassSchedule(Schema):

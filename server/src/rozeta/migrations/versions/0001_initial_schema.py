@@ -712,6 +712,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_day_overrides_date"), "day_overrides", ["date"], unique=False)
     op.create_table(
+        "feast_reminders",
+        sa.Column("parish_id", sa.Integer(), nullable=False),
+        sa.Column("sent_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parish_id"],
+            ["parishes.id"],
+            name=op.f("fk_feast_reminders_parish_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("parish_id", name=op.f("pk_feast_reminders")),
+    )
+    op.create_table(
         "intentions",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("parish_id", sa.Integer(), nullable=False),
