@@ -42,6 +42,12 @@ def normalize_header(header: str) -> str:
     return re.sub(r"[^a-z0-9]", "", fold_text(header))
 
 
+def normalize_text(text: str) -> str:
+    """Remove the invisible differences that word processors and spreadsheets add to `text`."""
+    text = INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", text))
+    return "\n".join(text.replace("\N{NO-BREAK SPACE}", " ").strip().splitlines())
+
+
 def format_cell(value: object) -> str:
     match value:
         case None:
@@ -53,9 +59,7 @@ def format_cell(value: object) -> str:
         case float():
             # A spreadsheet keeps 15 significant digits; further ones are binary rounding noise.
             return f"{value:.15g}"
-    text = INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", str(value)))
-    text = text.replace("\N{NO-BREAK SPACE}", " ")
-    return FORMULA_ESCAPE.sub("", "\n".join(text.strip().splitlines()))
+    return FORMULA_ESCAPE.sub("", normalize_text(str(value)))
 
 
 def iterate_csv_rows(text: str, delimiter: str) -> Grid:
