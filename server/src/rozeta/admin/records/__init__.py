@@ -1,0 +1,1 @@
+"""The list, form and deletion behaviour that all record views share."""

@@ -1,0 +1,17 @@
+{% extends "layout.html" %}
+{% block content %}
+<dl class="statistics">
+  <div class="panel"><dt>Bez konta, można zaprosić</dt><dd>{{ counts.invitable_count }}</dd></div>
+  <div class="panel"><dt>Bez konta i bez własnego adresu e-mail</dt><dd>{{ counts.skipped_count }}</dd></div>
+</dl>
+<form id="record-form" class="panel" method="post" action="{{ view.url }}">
+  {{ csrf_input(request) }}
+  <h2>Jak to działa</h2>
+  <p class="mt-2">
+    Każdy duchowny, który ma własny adres e-mail i nie ma konta, dostanie konto z rolą „Kapłan” oraz link do ustawienia hasła,
+    ważny przez 7 dni. Loginem będzie jego adres e-mail.
+  </p>
+  <p>Pozostałym <a href="{{ build_url('/clergy/list') }}">uzupełnij adres</a> albo <a href="{{ build_url('/accounts/create') }}">załóż konto osobno</a>.</p>
+  {% if counts.invitable_count %}<button class="btn btn-accent">Załóż konta i wyślij zaproszenia ({{ counts.invitable_count }})</button>{% endif %}
+</form>
+{% endblock %}
