@@ -8,6 +8,7 @@ const mockPlayer = {
   clearLockScreenControls: jest.fn(),
   pause: jest.fn(),
   seekTo: jest.fn(),
+  release: jest.fn(),
   remove: jest.fn(),
 };
 const onStatus = jest.fn();
@@ -73,4 +74,10 @@ test('release clears the lock-screen controls', () => {
   player.release();
 
   expect(mockPlayer.clearLockScreenControls).toHaveBeenCalled();
+});
+
+test('release frees the native player', () => {
+  player.release();
+
+  expect(mockPlayer.release).toHaveBeenCalled();
 });

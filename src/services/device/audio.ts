@@ -60,6 +60,8 @@ export const audioService: AudioService = {
         player.pause();
         player.clearLockScreenControls();
         player.remove();
+        // `remove` only unregisters the player, which keeps its decoder until it is released.
+        player.release();
       },
     };
   },
