@@ -33,7 +33,10 @@ export const browserFileService: FileService = {
   async downloadFile(url, path, options) {
     const response = await fetch(url, { ...options, cache: 'no-store' });
     if (!response.ok) throw new Error(`GET ${url} returned ${response.status}.`);
-    await writeFile(path, await response.blob());
+    const content = await response.blob();
+    if (content.size === 0 || content.type.startsWith('text/html'))
+      throw new Error(`Response to "${url}" is empty or HTML.`);
+    await writeFile(path, content);
   },
 
   async getUri(path) {

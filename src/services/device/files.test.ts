@@ -7,6 +7,7 @@ const mockContents = new Map();
 
 jest.mock('expo-file-system', () => ({
   Paths: { document: 'document', cache: 'cache' },
+  FileMode: { ReadOnly: 'r' },
   File: class {
     static downloadFileAsync = jest.fn();
     parentDirectory = { create: jest.fn() };
@@ -19,6 +20,10 @@ jest.mock('expo-file-system', () => ({
     }
     delete() {
       mockContents.delete(this.uri);
+    }
+    open() {
+      const bytes = Buffer.from(mockContents.get(this.uri));
+      return { readBytes: async (length) => bytes.subarray(0, length), close: jest.fn() };
     }
     async text() {
       return mockContents.get(this.uri);
@@ -93,3 +98,24 @@ test('a slow download continues while bytes arrive', () => {
 
   expect(signal.aborted).toBe(false);
 });
+
+test('a completed download is stored', async () => {
+  File.downloadFileAsync.mockImplementation((_, file) => file.write('%PDF-1.7'));
+
+  await fileService.downloadFile('https://api.test/a.pdf', 'a.pdf');
+
+  expect([...mockContents]).toEqual([['document/a.pdf', '%PDF-1.7']]);
+});
+
+test.each(['<!DOCTYPE html>', '\ufeff\r\n <html>', ''])(
+  'a download of %j is rejected and not stored',
+  async (body) => {
+    File.downloadFileAsync.mockImplementation((_, file) => file.write(body));
+
+    await expect(fileService.downloadFile('https://api.test/a.mp3', 'a.mp3')).rejects.toThrow(
+      'is empty or HTML',
+    );
+
+    expect(mockContents.size).toBe(0);
+  },
+);

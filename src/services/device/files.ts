@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { REQUEST_TIMEOUT_MS } from '@/services/api/client';
 
@@ -6,6 +6,9 @@ import { StorageFullError } from './errors';
 
 const PARTIAL_SUFFIX = '.partial';
 const MIN_FREE_BYTES = 10_000_000;
+const PREFIX_BYTE_COUNT = 256;
+// The optional group is the UTF-8 byte order mark.
+const EMPTY_OR_MARKUP = /^(\xef\xbb\xbf)?\s*(<|$)/;
 
 export interface StoredFile {
   path: string;
@@ -22,7 +25,7 @@ export interface DownloadOptions {
 export interface FileService {
   readText(path: string): Promise<string | null>;
   writeText(path: string, text: string): Promise<void>;
-  /** Rejects when no byte arrives for 10 s. */
+  /** Rejects when no byte arrives for 10 s, and when the response is empty or HTML. */
   downloadFile(url: string, path: string, options?: DownloadOptions): Promise<void>;
   /** Returns a URI for a player or the share sheet, or null when the file is missing. */
   getUri(path: string): Promise<string | null>;
@@ -77,6 +80,14 @@ async function downloadWithStallTimeout(
   }
 }
 
+/** A captive portal answers with HTML and status 200, and a download reports no content type. */
+async function validateDownload(url: string, file: File): Promise<void> {
+  const handle = file.open(FileMode.ReadOnly);
+  const prefix = await handle.readBytes(PREFIX_BYTE_COUNT).finally(() => handle.close());
+  if (EMPTY_OR_MARKUP.test(String.fromCharCode(...prefix)))
+    throw new Error(`Response to "${url}" is empty or HTML.`);
+}
+
 function findFile(path: string): File | null {
   const file = new File(Paths.document, path);
   return file.exists ? file : null;
@@ -86,7 +97,10 @@ export const fileService: FileService = {
   readText: async (path) => findFile(path)?.text() ?? null,
   writeText: (path, text) => writeAtomically(path, (file) => file.write(text)),
   downloadFile: (url, path, options = {}) =>
-    writeAtomically(path, (file) => downloadWithStallTimeout(url, file, options)),
+    writeAtomically(path, async (file) => {
+      await downloadWithStallTimeout(url, file, options);
+      await validateDownload(url, file);
+    }),
   getUri: async (path) => findFile(path)?.uri ?? null,
   deleteFile: async (path) => findFile(path)?.delete(),
 
