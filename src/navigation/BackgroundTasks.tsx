@@ -1,5 +1,5 @@
 import { useStoredDaySync } from '@/features/faithful/day-bundles';
-import { useSavedFilePurge } from '@/features/faithful/news';
+import { useSavedFileSync } from '@/features/faithful/news';
 import { useLiveUpdates } from '@/features/shared/live-updates';
 import { useNotificationTaps, usePushTokenSync } from '@/features/shared/notifications';
 import { useUsageReporting } from '@/features/shared/usage';
@@ -8,7 +8,7 @@ import { useSessionLifecycle } from '@/services/session/useSessionLifecycle';
 /** Runs the hooks that outlive any one screen. */
 export function BackgroundTasks() {
   useStoredDaySync();
-  useSavedFilePurge();
+  useSavedFileSync();
   useLiveUpdates();
   usePushTokenSync();
   useNotificationTaps();

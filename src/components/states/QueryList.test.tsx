@@ -91,3 +91,14 @@ test('ignores a corrupt cache file', async () => {
 
   expect(await screen.findByText('Susiec')).toBeOnTheScreen();
 });
+
+test('ignores a cache file that is valid JSON of the wrong shape', async () => {
+  const services = await createServicesWithCachedList();
+  const { contents } = services.files;
+  contents.forEach((text, path) => contents.set(path, text.replace('["Narol"]', '[{}]')));
+  apiMock.onGet('/towns').networkError();
+
+  await renderScreen(TownList, { services });
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+});

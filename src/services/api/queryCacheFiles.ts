@@ -1,6 +1,7 @@
-import type { AsyncStorage } from '@tanstack/query-persist-client-core';
+import type { AsyncStorage, PersistedQuery } from '@tanstack/query-persist-client-core';
 
 import type { FileService } from '@/services/device/files';
+import { readJson, writeJson } from '@/services/storage/jsonFiles';
 import { hashText } from '@/utils/text';
 
 export const QUERY_CACHE_DIRECTORY = 'queries';
@@ -11,10 +12,10 @@ function getPath(key: string): string {
   return `${QUERY_CACHE_DIRECTORY}/${hashText(key).toString(36)}.json`;
 }
 
-export function createQueryStorage(files: FileService): AsyncStorage {
+export function createQueryStorage(files: FileService): AsyncStorage<PersistedQuery> {
   return {
-    getItem: (key) => files.readText(getPath(key)),
-    setItem: (key, value) => files.writeText(getPath(key), value),
+    getItem: (key) => readJson<PersistedQuery>(files, getPath(key)),
+    setItem: (key, value) => writeJson(files, getPath(key), value),
     removeItem: (key) => files.deleteFile(getPath(key)),
   };
 }

@@ -40,8 +40,11 @@ export function createQueryClient(files: FileService): QueryClient {
   });
   const { persisterFn } = experimental_createQueryPersister({
     storage: createQueryStorage(files),
-    serialize: ({ state, ...query }) =>
-      JSON.stringify({ ...query, state: { ...state, data: trimPersistedPages(state.data) } }),
+    serialize: ({ state, ...query }) => ({
+      ...query,
+      state: { ...state, data: trimPersistedPages(state.data) },
+    }),
+    deserialize: (query) => query,
     maxAge: Infinity,
     refetchOnRestore: 'always',
   });

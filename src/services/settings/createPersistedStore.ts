@@ -4,8 +4,24 @@ import { createJSONStorage, persist, type PersistOptions } from 'zustand/middlew
 
 const hydrations: Promise<void>[] = [];
 
+function getJsonType(value: unknown): string {
+  if (value === null) return 'null';
+  return Array.isArray(value) ? 'array' : typeof value;
+}
+
+/** A stored field of the wrong type would crash every launch, so it takes its default. */
+function mergeState<State extends object>(storedState: unknown, defaultState: State): State {
+  const state = { ...defaultState, ...(storedState as Partial<State>) };
+  for (const key in defaultState) {
+    const defaultValue = defaultState[key];
+    if (defaultValue !== null && getJsonType(state[key]) !== getJsonType(defaultValue))
+      Object.assign(state, { [key]: defaultValue });
+  }
+  return state;
+}
+
 /** Creates a versioned zustand store on AsyncStorage. A new `version` needs a `migrate`. */
-export function createPersistedStore<State>(
+export function createPersistedStore<State extends object>(
   options: Pick<PersistOptions<State>, 'name' | 'migrate'> & { version: number },
   createState: StateCreator<State>,
 ) {
@@ -16,6 +32,7 @@ export function createPersistedStore<State>(
     persist(createState, {
       ...options,
       storage: createJSONStorage(() => AsyncStorage),
+      merge: mergeState,
       // zustand calls this after a failed read too, so corrupt data cannot block the launch.
       onRehydrateStorage: () => () => resolveHydration(),
     }),

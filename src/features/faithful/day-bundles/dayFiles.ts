@@ -2,6 +2,7 @@
 import { resolveApiUrl } from '@/services/api/apiUrl';
 import type { DayBundle } from '@/services/api/generated';
 import type { FileService } from '@/services/device/files';
+import { readJson, writeJson } from '@/services/storage/jsonFiles';
 import { hashText } from '@/utils/text';
 
 export const ROOT_DIRECTORY = 'liturgy';
@@ -28,20 +29,8 @@ export function listAudioUrls(bundle: DayBundle): string[] {
   return bundle.formularies.flatMap((formulary) => formulary.audioUrl ?? []);
 }
 
-/** Returns null for a missing, unreadable or corrupt file. */
-export async function readJson<Value>(files: FileService, path: string): Promise<Value | null> {
-  try {
-    return JSON.parse((await files.readText(path)) ?? 'null') as Value | null;
-  } catch {
-    return null;
-  }
-}
-
-export async function readDay(files: FileService, date: string): Promise<StoredDay | null> {
-  const storedDay = await readJson<StoredDay>(files, getDayPath(date));
-  const isValid =
-    storedDay?.bundle?.day?.date === date && Array.isArray(storedDay.bundle.formularies);
-  return isValid ? storedDay : null;
+export function readDay(files: FileService, date: string): Promise<StoredDay | null> {
+  return readJson<StoredDay>(files, getDayPath(date));
 }
 
 export async function readBundles(files: FileService, dates: string[]): Promise<DayBundle[]> {
@@ -50,7 +39,7 @@ export async function readBundles(files: FileService, dates: string[]): Promise<
 }
 
 export function writeDay(files: FileService, storedDay: StoredDay): Promise<void> {
-  return files.writeText(getDayPath(storedDay.bundle.day.date), JSON.stringify(storedDay));
+  return writeJson(files, getDayPath(storedDay.bundle.day.date), storedDay);
 }
 
 export async function listStoredDates(files: FileService): Promise<string[]> {

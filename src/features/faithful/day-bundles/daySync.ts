@@ -10,16 +10,10 @@ import {
 } from '@/services/api/generated';
 import { revalidateResponse, type CachedResponse } from '@/services/api/publicQuery';
 import type { FileService } from '@/services/device/files';
+import { readJson, writeJson } from '@/services/storage/jsonFiles';
 import { addDays } from '@/utils/dates';
 
-import {
-  listStoredDates,
-  readBundles,
-  readJson,
-  ROOT_DIRECTORY,
-  writeDay,
-  type StoredDay,
-} from './dayFiles';
+import { listStoredDates, readBundles, ROOT_DIRECTORY, writeDay, type StoredDay } from './dayFiles';
 import { STORED_DAY_KEY } from './queryKeys';
 
 export const DOWNLOAD_DAY_COUNT = 30;
@@ -64,7 +58,7 @@ export async function fetchManifest(
     (options) => listDays(range, { ...options, signal }),
     cached ?? undefined,
   );
-  if (manifest !== cached) await files.writeText(MANIFEST_PATH, JSON.stringify(manifest));
+  if (manifest !== cached) await writeJson(files, MANIFEST_PATH, manifest);
   return manifest.body.items;
 }
 

@@ -1,5 +1,5 @@
 export { useSavedArticleCount } from './saved/savedStore';
-export { useSavedFilePurge } from './saved/useSavedFilePurge';
+export { useSavedFileSync } from './saved/useSavedFileSync';
 export { ArticleScreen } from './screens/ArticleScreen';
 export { NewsScreen } from './screens/NewsScreen';
 export { SavedArticlesScreen } from './screens/SavedArticlesScreen';

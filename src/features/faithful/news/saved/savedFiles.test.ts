@@ -3,8 +3,8 @@ import { waitFor } from '@testing-library/react-native';
 import { createArticle } from '@test/factories/news';
 import { createFakeFileService } from '@test/fakes/files';
 
-import { purgeUnsavedFiles, saveArticle } from './savedFiles';
-import { removeFavorite } from './savedStore';
+import { saveArticle, syncSavedFiles } from './savedFiles';
+import { getFavorite, removeFavorite, useSavedStore } from './savedStore';
 
 test('saving downloads the cover and the images in the body', async () => {
   const files = createFakeFileService();
@@ -26,7 +26,17 @@ test('the purge deletes only the files of unstarred articles', async () => {
   await saveArticle(files, createArticle({ id: 12 }));
   removeFavorite(1);
 
-  await purgeUnsavedFiles(files);
+  await syncSavedFiles(files);
 
   expect([...files.contents.keys()]).toEqual(['saved-articles/12.json']);
+});
+
+test('a favorite that the store has lost is restored from its file', async () => {
+  const files = createFakeFileService();
+  await saveArticle(files, createArticle({ id: 12, title: 'List biskupa' }));
+  useSavedStore.setState({ favorites: [] });
+
+  await syncSavedFiles(files);
+
+  expect(getFavorite(12).summary.title).toBe('List biskupa');
 });

@@ -1,9 +1,10 @@
 import { resolveApiUrl } from '@/services/api/apiUrl';
 import type { Article } from '@/services/api/generated';
 import type { FileService } from '@/services/device/files';
+import { readJson, writeJson } from '@/services/storage/jsonFiles';
 import { hashText } from '@/utils/text';
 
-import { getFavorite, putFavorite } from './savedStore';
+import { getFavorite, putFavorite, useSavedStore } from './savedStore';
 
 const SAVED_DIRECTORY = 'saved-articles';
 // The server's sanitizer always writes attributes in double quotes.
@@ -43,7 +44,7 @@ function putArticleFavorite(article: Article, savedAt: number): void {
 }
 
 async function writeArticle(files: FileService, article: Article): Promise<void> {
-  await files.writeText(getArticlePath(article.id), JSON.stringify(article));
+  await writeJson(files, getArticlePath(article.id), article);
   void downloadMissingImages(files, article);
 }
 
@@ -59,17 +60,22 @@ export async function updateSavedArticle(files: FileService, article: Article): 
   if (favorite) putArticleFavorite(article, favorite.savedAt);
 }
 
-export async function readSavedArticle(
-  files: FileService,
-  articleId: number,
-): Promise<Article | null> {
-  const text = await files.readText(getArticlePath(articleId));
-  return text === null ? null : (JSON.parse(text) as Article);
+export function readSavedArticle(files: FileService, articleId: number): Promise<Article | null> {
+  return readJson<Article>(files, getArticlePath(articleId));
 }
 
-export async function purgeUnsavedFiles(files: FileService): Promise<void> {
-  for (const { path } of await files.listFiles(SAVED_DIRECTORY)) {
+/** Deletes the files of unstarred articles, and restores favorites that the store has lost. */
+export async function syncSavedFiles(files: FileService): Promise<void> {
+  const { removedIds } = useSavedStore.getState();
+  for (const { path, modifiedAt } of await files.listFiles(SAVED_DIRECTORY)) {
     const articleId = parseInt(path.slice(SAVED_DIRECTORY.length + 1), 10);
-    if (!getFavorite(articleId)) await files.deleteFile(path);
+    if (getFavorite(articleId)) continue;
+    if (removedIds.includes(articleId)) {
+      await files.deleteFile(path);
+    } else {
+      const article = await readSavedArticle(files, articleId);
+      if (article) putArticleFavorite(article, modifiedAt);
+    }
   }
+  if (removedIds.length > 0) useSavedStore.setState({ removedIds: [] });
 }

@@ -2,16 +2,23 @@ import { createPersistedStore } from '@/services/settings/createPersistedStore';
 
 import type { ArticleSummary } from '../types';
 
-export interface Favorite {
+interface Favorite {
   articleId: number;
   savedAt: number;
   summary: ArticleSummary;
 }
 
-/** Newest first. Bodies and images are files, because AsyncStorage is small on Android. */
-export const useSavedStore = createPersistedStore<{ favorites: Favorite[] }>(
+interface SavedState {
+  /** Newest first. */
+  favorites: Favorite[];
+  /** Unstarred articles whose files are not yet deleted. */
+  removedIds: number[];
+}
+
+/** Bodies and images are files, because AsyncStorage is small on Android. */
+export const useSavedStore = createPersistedStore<SavedState>(
   { name: 'saved-articles', version: 1 },
-  () => ({ favorites: [] }),
+  () => ({ favorites: [], removedIds: [] }),
 );
 
 export function getFavorite(articleId: number): Favorite | undefined {
@@ -28,7 +35,10 @@ export function putFavorite(favorite: Favorite): void {
 }
 
 export function removeFavorite(articleId: number): void {
-  useSavedStore.setState({ favorites: listOtherFavorites(articleId) });
+  useSavedStore.setState(({ removedIds }) => ({
+    favorites: listOtherFavorites(articleId),
+    removedIds: [...removedIds, articleId],
+  }));
 }
 
 export function useIsSaved(articleId: number): boolean {
