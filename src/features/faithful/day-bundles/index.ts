@@ -1,5 +1,5 @@
+export { DayFallback } from './components/DayFallback';
 export { DownloadButton } from './components/DownloadButton';
-export { NotDownloadedState } from './components/NotDownloadedState';
 export { findAudioUri } from './dayFiles';
 export { useDayBundleQuery } from './hooks/useDayBundleQuery';
 export { useClearDownloads, useDownloadSummaryQuery } from './hooks/useDownloadStorage';

@@ -1,5 +1,4 @@
 export { CelebrationPage } from './components/CelebrationPage';
-export { DayFallback } from './components/DayFallback';
 export { DayScroll } from './components/DayScroll';
 export { FormularyPicker } from './components/FormularyPicker';
 export { CrossDivider, FormularySections } from './components/FormularySections';

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenHeader, ScreenScroll } from '@/components';
-import { useDayBundleQuery } from '@/features/faithful/day-bundles';
-import { DayFallback } from '@/features/faithful/readings';
+import { DayFallback, useDayBundleQuery } from '@/features/faithful/day-bundles';
 import { useRouteDate } from '@/hooks/useRouteDate';
 import { useWakeLock } from '@/hooks/useWakeLock';
 import type { RootScreenProps } from '@/types/navigation';

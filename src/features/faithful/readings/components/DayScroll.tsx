@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CachedBanner, DateStepper, useRefreshControl, type QueryState } from '@/components';
+import { DayFallback } from '@/features/faithful/day-bundles';
 import type { DayBundle } from '@/services/api/generated';
 import { spacing } from '@/theme';
 
-import { DayFallback } from './DayFallback';
 import { FormularyPicker } from './FormularyPicker';
 
 interface DayScrollProps {

@@ -1,23 +1,30 @@
 import { create } from 'zustand';
 
+import { useChosenSaint } from '@/features/faithful/saint';
 import type { DayBundle, Formulary } from '@/services/api/generated';
+
+import { applyMemorial } from '../formularies';
 
 const useFormularyIdsByDate = create<Record<string, string | undefined>>(() => ({}));
 
-/** An undefined `formularyId` returns the date to its primary formulary. */
-export function selectFormulary(date: string, formularyId: string | undefined): void {
+export function selectFormulary(date: string, formularyId: string): void {
   useFormularyIdsByDate.setState({ [date]: formularyId });
 }
 
 /** The user's choice for the bundle's date, or else its primary formulary, or else its first. */
 export function useSelectedFormulary(bundle: DayBundle | undefined): Formulary | undefined {
   const selectedId = useFormularyIdsByDate((ids) => bundle && ids[bundle.day.date]);
-  const findFormulary = (id: string | undefined) =>
-    bundle?.formularies.find((formulary) => formulary.id === id);
+  const chosenSaint = useChosenSaint(bundle);
+  if (!bundle) return undefined;
 
-  return (
+  const findFormulary = (id: string | undefined) =>
+    bundle.formularies.find((formulary) => formulary.id === id);
+  const formulary =
     findFormulary(selectedId) ??
-    findFormulary(bundle?.day.primaryFormularyId) ??
-    bundle?.formularies[0]
-  );
+    findFormulary(bundle.day.primaryFormularyId) ??
+    bundle.formularies[0];
+  const isWeekdayFormulary = formulary?.celebrationName === bundle.day.name;
+  return chosenSaint && isWeekdayFormulary
+    ? applyMemorial(formulary, chosenSaint, bundle)
+    : formulary;
 }

@@ -1,3 +1,5 @@
+import { chooseSaint } from '@/features/faithful/saint/saintChoiceStore';
+import { pressButton } from '@test/interactions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock } from '@test/apiMock';
@@ -5,6 +7,7 @@ import {
   createBundle,
   createFormulary,
   createPassage,
+  createSaint,
   createSection,
   mockBundles,
 } from '@test/factories/liturgy';
@@ -25,10 +28,6 @@ function renderReadings(date = '2027-02-03') {
 function renderFormulary(overrides) {
   mockBundles([createBundle({ formularies: [createFormulary(overrides)] })]);
   return renderReadings();
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function startPlayback() {
@@ -199,4 +198,14 @@ test('leaving the screen releases the player', async () => {
   await unmount();
 
   expect(player.release).toHaveBeenCalledTimes(1);
+});
+
+test("a chosen memorial gives its name and colour to the weekday's readings", async () => {
+  mockBundles([createBundle({ saints: [createSaint()] })]);
+  chooseSaint('2027-02-03', 'blaise');
+  await renderReadings();
+
+  expect(await screen.findByText('Świętego Błażeja')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Red')).toBeOnTheScreen();
+  expect(screen.getByText('Tekst Ewangelii')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, LabeledButton, Screen, ScreenHeader, StateView } from '@/components';
 import { useDayBundleQuery } from '@/features/faithful/day-bundles';
 import { CelebrationPage, DayScroll } from '@/features/faithful/readings';
+import { useChosenSaint } from '@/features/faithful/saint';
 import { useRouteDate } from '@/hooks/useRouteDate';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -14,6 +15,7 @@ export function ReflectionScreen({ route, navigation }: RootScreenProps<'Reflect
   const date = useRouteDate(route.params?.date);
   const bundleQuery = useDayBundleQuery(date);
   const bundle = bundleQuery.data;
+  const chosenSaint = useChosenSaint(bundle);
 
   return (
     <Screen>
@@ -33,7 +35,10 @@ export function ReflectionScreen({ route, navigation }: RootScreenProps<'Reflect
         onDateChange={(nextDate) => navigation.setParams({ date: nextDate })}
       >
         {bundle && (
-          <CelebrationPage name={bundle.day.name} color={bundle.day.color}>
+          <CelebrationPage
+            name={chosenSaint?.celebrationName ?? bundle.day.name}
+            color={chosenSaint?.color ?? bundle.day.color}
+          >
             {bundle.reflections.map((reflection) => (
               <ReflectionText key={reflection.id} reflection={reflection} />
             ))}
