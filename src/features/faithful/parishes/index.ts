@@ -16,7 +16,7 @@ export { useNearMe } from './hooks/useNearMe';
 export { useIntentionsQuery, useParishesQuery, useParishQuery } from './hooks/useParishQueries';
 export { useParishRefresh } from './hooks/useParishRefresh';
 export { useDayScheduleQuery, useWeekScheduleQuery } from './hooks/useScheduleQueries';
-export { useStreamsQuery } from './hooks/useStreamsQuery';
+export { useParishStream, useStreamsQuery } from './hooks/useStreamsQuery';
 export { setMyParishId, useMyParishId } from './myParishStore';
 export { combineQueries } from './queryStates';
 export { findNextMass } from './schedule';

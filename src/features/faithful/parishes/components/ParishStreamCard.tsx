@@ -6,7 +6,7 @@ import { useToday } from '@/hooks/useClock';
 import { useLayout } from '@/hooks/useLayout';
 
 import { formatMassStart } from '../format';
-import { useStreamsQuery } from '../hooks/useStreamsQuery';
+import { useParishStream } from '../hooks/useStreamsQuery';
 import { LiveBadge } from './LiveBadge';
 
 export function ParishStreamCard({ parishId }: { parishId: number }) {
@@ -14,7 +14,7 @@ export function ParishStreamCard({ parishId }: { parishId: number }) {
   const { navigate } = useNavigation();
   const { isLargeText } = useLayout();
   const today = useToday();
-  const stream = useStreamsQuery().data?.find((item) => item.parishId === parishId);
+  const stream = useParishStream(parishId);
   const nextStart = stream?.nextMass ? formatMassStart(stream.nextMass, today) : undefined;
 
   return (

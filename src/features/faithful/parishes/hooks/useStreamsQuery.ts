@@ -33,3 +33,7 @@ export function useStreamsQuery(): QueryState<Stream[]> {
     isExpired ? streams?.map((stream) => removeExpiredState(stream, now)) : streams,
   );
 }
+
+export function useParishStream(parishId: number): Stream | undefined {
+  return useStreamsQuery().data?.find((stream) => stream.parishId === parishId);
+}

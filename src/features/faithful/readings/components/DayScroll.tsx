@@ -8,6 +8,7 @@ import type { DayBundle } from '@/services/api/generated';
 import { spacing } from '@/theme';
 
 import { FormularyPicker } from './FormularyPicker';
+import { PastDayBanner } from './PastDayBanner';
 
 interface DayScrollProps {
   date: string;
@@ -38,6 +39,7 @@ export function DayScroll({
           caption={isPickerShown ? t('liturgy.readings.chooseFormulary') : bundle?.day.rankLabel}
           onChange={onDateChange}
         />
+        <PastDayBanner date={date} onDateChange={onDateChange} />
         <CachedBanner query={query} />
         {isPickerShown && <FormularyPicker bundle={bundle} />}
         {!bundle && <DayFallback query={query} />}

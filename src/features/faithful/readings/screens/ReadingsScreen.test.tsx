@@ -1,4 +1,5 @@
 import { chooseSaint } from '@/features/faithful/saint/saintChoiceStore';
+import { setNow } from '@test/clock';
 import { pressButton } from '@test/interactions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -208,4 +209,16 @@ test("a chosen memorial gives its name and colour to the weekday's readings", as
   expect(await screen.findByText('Świętego Błażeja')).toBeOnTheScreen();
   expect(screen.getByLabelText('Red')).toBeOnTheScreen();
   expect(screen.getByText('Tekst Ewangelii')).toBeOnTheScreen();
+});
+
+test("readings left open past midnight offer today's", async () => {
+  setNow('2027-02-03T22:59:00Z');
+  const formularies = [createFormulary({ celebrationName: 'Czwartek' })];
+  mockBundles([createBundle(), createBundle({ date: '2027-02-04', formularies })]);
+  await renderReadings();
+  await act(() => jest.advanceTimersByTime(60_000));
+
+  await pressButton('Show today');
+
+  expect(await screen.findByText('Czwartek')).toBeOnTheScreen();
 });

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText, SectionHeader, SurfaceCard } from '@/components';
-import { formatMassStart, useIntentionsQuery, useStreamsQuery } from '@/features/faithful/parishes';
+import { formatMassStart, useIntentionsQuery, useParishStream } from '@/features/faithful/parishes';
 import { useToday } from '@/hooks/useClock';
 
 /** The intentions of the Mass that is being streamed, or else of the next streamed one. */
 export function StreamIntentions({ parishId }: { parishId: number }) {
   const { t } = useTranslation();
   const today = useToday();
-  const stream = useStreamsQuery().data?.find((item) => item.parishId === parishId);
+  const stream = useParishStream(parishId);
   const mass = stream?.currentMass ?? stream?.nextMass;
   const intentions = useIntentionsQuery(parishId).data?.items.filter(
     ({ date, time }) => date === mass?.date && time === mass.time,

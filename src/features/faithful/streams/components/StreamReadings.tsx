@@ -9,6 +9,7 @@ import {
   TextSkeleton,
 } from '@/components';
 import { useDayBundleQuery } from '@/features/faithful/day-bundles';
+import { useParishStream } from '@/features/faithful/parishes';
 import {
   FormularyPicker,
   FormularySections,
@@ -19,10 +20,13 @@ import { useLayout } from '@/hooks/useLayout';
 
 const LARGE_TYPE_SCALE = 1.25;
 
-export function StreamReadings() {
+export function StreamReadings({ parishId }: { parishId: number }) {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
-  const { data: bundle, isFetching } = useDayBundleQuery(useToday());
+  const today = useToday();
+  // A vigil that runs past midnight keeps its readings.
+  const date = useParishStream(parishId)?.currentMass?.date ?? today;
+  const { data: bundle, isFetching } = useDayBundleQuery(date);
   const formulary = useSelectedFormulary(bundle);
 
   if (!bundle && isFetching) return <TextSkeleton lineCount={6} />;

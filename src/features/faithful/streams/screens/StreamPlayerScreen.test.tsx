@@ -18,8 +18,8 @@ const INTENTIONS = [
   { id: 2, date: '2027-02-03', time: '20:00', text: 'Za Jana' },
 ];
 
-async function renderPlayer() {
-  setNow('2027-02-03T19:10:00Z');
+async function renderPlayer(now = '2027-02-03T19:10:00Z') {
+  setNow(now);
   mockBundles([
     createBundle({
       formularies: [createFormulary({ sections: [createSection({ text: 'Słowo na dziś' })] })],
@@ -105,4 +105,10 @@ test('the end of the scheduled time does not close the player', async () => {
   await waitFor(() => expect(screen.queryByText('Za Jana')).toBeNull());
 
   expect(screen.getByTestId('web-view')).toBe(webView);
+});
+
+test('a Mass that runs past midnight keeps the readings of its own date', async () => {
+  await renderPlayer('2027-02-03T23:10:00Z');
+
+  expect(await screen.findByText('Słowo na dziś')).toBeOnTheScreen();
 });

@@ -96,7 +96,7 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
               <SickCallRow phone={sickCallPhone} />
             </ListGroup>
           ) : null}
-          <StreamReadings />
+          <StreamReadings parishId={parish.id} />
         </ScreenScroll>
       )}
     </Screen>
