@@ -1,5 +1,6 @@
 import { formatDate, formatNumber, formatRelativeDate, formatTime } from '@/i18n/format';
 import type { MassOccurrence, Parish } from '@/services/api/generated';
+import { addDays } from '@/utils/dates';
 import { capitalizeText } from '@/utils/text';
 import type { WarsawTime } from '@/utils/warsawTime';
 
@@ -9,9 +10,10 @@ export function formatDistance(distanceKm: number): string {
   return `${formatNumber(distanceKm, 1)}\u00a0km`;
 }
 
-/** Gives "Dziś, 18:00" or "Niedziela, 8:00". */
+/** Gives "Dziś, 18:00" or "Niedziela, 8:00". A weekday a week ahead also takes its date. */
 export function formatMassStart({ date, time }: WarsawTime, today: string): string {
-  return `${capitalizeText(formatRelativeDate(date, today, 'weekday'))}, ${formatTime(time)}`;
+  const format = date < addDays(today, 7) ? 'weekday' : 'weekdayDayMonth';
+  return `${capitalizeText(formatRelativeDate(date, today, format))}, ${formatTime(time)}`;
 }
 
 export function formatTimeSpan({ time, endTime }: MassOccurrence): string {
@@ -25,15 +27,6 @@ export function formatWeekdayRange({ startDate, endDate }: DateRange, today: str
       ? formatRelativeDate(startDate, today, 'weekday')
       : `${formatDate(startDate, 'weekday')} – ${formatDate(endDate, 'weekday')}`,
   );
-}
-
-/** Gives "11–15 stycznia" or "29 stycznia – 2 lutego". */
-export function formatDateRange({ startDate, endDate }: DateRange): string {
-  const end = formatDate(endDate, 'dayMonth');
-  if (startDate === endDate) return end;
-  return startDate.slice(0, 7) === endDate.slice(0, 7)
-    ? `${formatDate(startDate, 'day')}–${end}`
-    : `${formatDate(startDate, 'dayMonth')} – ${end}`;
 }
 
 export function formatAddress({ town, address }: Parish): string {

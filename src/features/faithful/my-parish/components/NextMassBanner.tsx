@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppPressable, AppText, GradientSurface, StatusLabel } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
-import { formatRelativeDate, formatTime } from '@/i18n/format';
+import { formatRelativeDate, formatTime, formatTimestamp } from '@/i18n/format';
 import type { MassOccurrence } from '@/services/api/generated';
 import { createStyles, radius, spacing } from '@/theme';
 import { getCountdownMinutes } from '@/utils/massOccurrences';
@@ -16,9 +16,11 @@ interface NextMassBannerProps {
   parishName: string;
   mass: MassOccurrence;
   now: WarsawTime;
+  /** When the schedule was last fetched. Set only while the server cannot confirm it. */
+  cachedAt?: number;
 }
 
-export function NextMassBanner({ parishName, mass, now }: NextMassBannerProps) {
+export function NextMassBanner({ parishName, mass, now, cachedAt }: NextMassBannerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useLayout();
@@ -46,6 +48,11 @@ export function NextMassBanner({ parishName, mass, now }: NextMassBannerProps) {
           <AppText variant="bodySmall" color="onBrandSecondary">
             {details.filter(Boolean).join(' · ')}
           </AppText>
+          {cachedAt !== undefined && (
+            <AppText variant="caption" color="onBrandSecondary">
+              {t('common.noConnection.lastUpdated', { time: formatTimestamp(cachedAt, now.date) })}
+            </AppText>
+          )}
           {!mass.isConfirmed && (
             <StatusLabel tone="warning" label={t('parishes.schedule.unconfirmed')} />
           )}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsStale } from '@/components';
 import {
   combineQueries,
   findNextMass,
@@ -17,7 +18,13 @@ import { ChooseParishCard } from './ChooseParishCard';
 import { MyParishLink, PendingCard } from './MyParishLink';
 import { NextMassBanner } from './NextMassBanner';
 
-function NextMass({ parish, schedule }: { parish: Parish; schedule: MassOccurrenceList }) {
+interface NextMassProps {
+  parish: Parish;
+  schedule: MassOccurrenceList;
+  cachedAt?: number;
+}
+
+function NextMass({ parish, schedule, cachedAt }: NextMassProps) {
   const { t } = useTranslation();
   const now = useNow();
   const mass = findNextMass(schedule, parish.id, now);
@@ -35,12 +42,13 @@ function NextMass({ parish, schedule }: { parish: Parish; schedule: MassOccurren
   if (!mass || parish.unparsedSchedules.length > 0)
     return <MyParishLink title={parish.name} subtitle={t('parishes.myParish.seeHours')} />;
 
-  return <NextMassBanner parishName={parish.name} mass={mass} now={now} />;
+  return <NextMassBanner parishName={parish.name} mass={mass} now={now} cachedAt={cachedAt} />;
 }
 
 function ChosenParishMass({ parishId }: { parishId: number }) {
   const parishQuery = useParishQuery(parishId);
   const scheduleQuery = useWeekScheduleQuery();
+  const cachedAt = useIsStale(scheduleQuery) ? scheduleQuery.dataUpdatedAt : undefined;
   const parish = parishQuery.data;
 
   if (parish === null) return <ChooseParishCard purpose="nextMass" />;
@@ -48,7 +56,7 @@ function ChosenParishMass({ parishId }: { parishId: number }) {
     return <PendingCard query={combineQueries([parishQuery, scheduleQuery], undefined)} />;
   return (
     <>
-      <NextMass parish={parish} schedule={scheduleQuery.data} />
+      <NextMass parish={parish} schedule={scheduleQuery.data} cachedAt={cachedAt} />
       {parish.streamUrl ? <ParishStreamCard parishId={parishId} /> : null}
     </>
   );

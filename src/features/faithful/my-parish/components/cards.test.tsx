@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setMyParishId } from '@/features/faithful/parishes';
 import { apiMock } from '@test/apiMock';
@@ -79,4 +81,28 @@ test('a parish without confession hours offers Call', async () => {
   expect(
     await screen.findByRole('button', { name: 'Call: Ask about confession hours' }),
   ).toBeOnTheScreen();
+});
+
+test('the next Mass carries its stamp while the schedule cannot be confirmed', async () => {
+  await renderWithParish(NextMassCard, { masses: [createMass({ time: '17:00' })] });
+  await screen.findByText('17:00');
+
+  await act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByText(/^Last updated: today, 16:2/)).toBeOnTheScreen();
+});
+
+test('a resume on a later day requests the week from that day', async () => {
+  await renderWithParish(NextMassCard, { masses: [createMass({ time: '17:00' })] });
+  await screen.findByText('17:00');
+  apiMock.resetHistory();
+  jest.setSystemTime(new Date('2027-02-20T08:00:00Z'));
+
+  await act(() => focusManager.onFocus());
+
+  await waitFor(() =>
+    expect(apiMock.history.get.find(({ url }) => url === '/mass-occurrences').params.from).toBe(
+      '2027-02-20',
+    ),
+  );
 });

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, ListGroup, ListRow } from '@/components';
 import { useToday } from '@/hooks/useClock';
+import { formatDateRange } from '@/i18n/format';
 import { spacing } from '@/theme';
 
-import { formatDateRange, formatTimeSpan, formatWeekdayRange } from '../format';
+import { formatTimeSpan, formatWeekdayRange } from '../format';
 import { useWeekScheduleQuery } from '../hooks/useScheduleQueries';
 import { groupDevotionDays, type DayGroup, type DevotionKind } from '../schedule';
 

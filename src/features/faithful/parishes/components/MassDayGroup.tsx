@@ -2,13 +2,13 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components';
-import { formatDate } from '@/i18n/format';
+import { formatDate, formatDateRange } from '@/i18n/format';
 import { spacing } from '@/theme';
 import { addDays, getWeekday } from '@/utils/dates';
 import { comparePolish } from '@/utils/text';
 import type { WarsawTime } from '@/utils/warsawTime';
 
-import { formatDateRange, formatWeekdayRange } from '../format';
+import { formatWeekdayRange } from '../format';
 import type { DayGroup } from '../schedule';
 import { DayStatusNote } from './DayStatusNote';
 import { MassTimes } from './MassTimes';

@@ -1,3 +1,6 @@
+import { setMyParishId } from '@/features/faithful/parishes';
+import { createMass } from '@test/factories/parishes';
+import { mockParishApi } from '@test/factories/parishesApi';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { writeDay } from '@/features/faithful/day-bundles/dayFiles';
@@ -81,4 +84,13 @@ test("shows today's Lectio resolution", async () => {
   await renderScreen(TodayScreen);
 
   expect(await screen.findByText('Zadzwonię')).toBeOnTheScreen();
+});
+
+test('the next Mass still shows when the day cannot be loaded', async () => {
+  setMyParishId(1);
+  mockParishApi({ masses: [createMass({ time: '17:00' })] });
+  apiMock.onGet('/day-bundles').networkError();
+  await renderScreen(TodayScreen);
+
+  expect(await screen.findByText('17:00')).toBeOnTheScreen();
 });

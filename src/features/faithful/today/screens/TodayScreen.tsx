@@ -4,6 +4,7 @@ import { CachedBanner, HeroScreen, Screen, ScreenScroll, useQueryContent } from 
 import { useDayBundleQuery } from '@/features/faithful/day-bundles';
 import { ResolutionCard } from '@/features/faithful/lectio';
 import { NextMassCard } from '@/features/faithful/my-parish';
+import { useMyParishId } from '@/features/faithful/parishes';
 import { SaintCard, useChosenSaint } from '@/features/faithful/saint';
 import { useToday } from '@/hooks/useClock';
 import { liturgicalColors, useTheme } from '@/theme';
@@ -24,10 +25,15 @@ export function TodayScreen() {
     skeleton: <TodaySkeleton />,
   });
   const chosenSaint = useChosenSaint(bundle);
+  const hasParish = useMyParishId() !== undefined;
   if (!bundle)
     return (
       <Screen>
-        <ScreenScroll>{fallback}</ScreenScroll>
+        <ScreenScroll>
+          {/* Mass times are cached apart from the day, so they can still be known. */}
+          {Boolean(bundleQuery.error) && hasParish && <NextMassCard />}
+          {fallback}
+        </ScreenScroll>
       </Screen>
     );
 
