@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useLayout } from '@/hooks/useLayout';
 import { sizes, spacing } from '@/theme';
 
@@ -12,6 +13,7 @@ interface StepFooterProps {
   /** Names the next step. Without it this is the last step, and `onNext` finishes. */
   nextLabel?: string;
   onNext: () => void;
+  /** Android's back button calls it too. */
   onPrevious?: () => void;
 }
 
@@ -20,6 +22,7 @@ export function StepFooter({ nextLabel, onNext, onPrevious }: StepFooterProps) {
   const { isCompact, isLargeText } = useLayout();
   const previousLabel = t('prayer.steps.previous');
   const fittedNextLabel = nextLabel && isLargeText ? t('prayer.steps.next') : nextLabel;
+  useHardwareBack(onPrevious);
 
   return (
     <ScreenFooter>

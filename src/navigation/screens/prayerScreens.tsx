@@ -30,7 +30,12 @@ export const prayerScreens = (
     <RootStack.Screen name="Adoration" component={AdorationScreen} />
     <RootStack.Screen name="Sacraments" component={SacramentsScreen} />
     <RootStack.Screen name="Sacrament" component={SacramentScreen} />
-    <RootStack.Screen name="Confession" component={ConfessionScreen} />
+    {/* On iOS, a swipe meant to turn a page back would discard the checkmarks. */}
+    <RootStack.Screen
+      name="Confession"
+      component={ConfessionScreen}
+      options={{ gestureEnabled: false }}
+    />
   </RootStack.Group>
 );
 

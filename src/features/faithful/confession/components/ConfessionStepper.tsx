@@ -1,7 +1,6 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import {
   CachedBanner,
@@ -31,18 +30,6 @@ export function ConfessionStepper({
   // A refetch can shorten the guide while it is open.
   const pageIndex = Math.min(requestedIndex, pages.length - 1);
   const [page, nextPage] = pages.slice(pageIndex) as [GuidePage, GuidePage?];
-
-  // Leaving discards the checkmarks, so Android's back button goes to the previous page first.
-  useFocusEffect(
-    useCallback(() => {
-      if (pageIndex === 0) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setRequestedIndex(pageIndex - 1);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [pageIndex]),
-  );
 
   const toggleQuestion = (question: string) =>
     setCheckedQuestions((questions) =>

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import {
   createBundle,
@@ -86,4 +87,13 @@ test('earlier resolutions are listed newest first, without blank ones', async ()
     '3 February 2027',
     '1 February 2027',
   ]);
+});
+
+test("Android's back button returns to the previous step", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openResolutionField();
+
+  await act(() => addListener.mock.lastCall[1]());
+
+  expect(screen.getByRole('heading', { name: 'Silence' })).toBeOnTheScreen();
 });

@@ -20,6 +20,7 @@ import {
   SickCallRow,
   useParishQuery,
 } from '@/features/faithful/parishes';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useWakeLock } from '@/hooks/useWakeLock';
 import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
@@ -34,6 +35,7 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
   const query = useParishQuery(route.params.parishId);
   const { data: parish, fallback } = useQueryContent({ query, skeleton: <ParishSkeleton /> });
   useWakeLock();
+  useHardwareBack(playerState === 'expanded' ? () => setPlayerState('inline') : undefined);
   if (!parish?.streamUrl)
     return <ParishFallbackScreen title={t('parishes.streams.massStream')} fallback={fallback} />;
 
