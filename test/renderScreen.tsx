@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SheetHost } from '@/components';
 import { render } from '@testing-library/react-native';
 
 import { AppProviders } from '@/AppProviders';
@@ -24,11 +24,11 @@ export async function renderScreen(component, { params, services = createFakeSer
           onNavigate(payload?.name ?? type, payload?.params)
         }
       >
-        <BottomSheetModalProvider>
+        <SheetHost>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Subject" component={component} initialParams={params} />
           </Stack.Navigator>
-        </BottomSheetModalProvider>
+        </SheetHost>
       </NavigationContainer>
     </AppProviders>,
   );

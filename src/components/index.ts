@@ -53,6 +53,7 @@ export * from './motif/geometry';
 export * from './sheets/ChoiceSheet';
 export * from './sheets/ConfirmSheet';
 export * from './sheets/ModalSheet';
+export { SheetHost } from './sheets/SheetHost';
 export * from './states/CachedBanner';
 export * from './states/ErrorBoundary';
 export * from './states/ErrorState';

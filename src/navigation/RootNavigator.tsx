@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
+import { SheetHost } from '@/components';
 import { useTheme } from '@/theme';
 
 import { BackgroundTasks } from './BackgroundTasks';
@@ -23,7 +23,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer linking={linking} theme={navigationTheme}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <RootStack.Navigator screenOptions={{ headerShown: false }}>
           <RootStack.Screen name="Tabs" component={TabNavigator} />
           {liturgyScreens}
@@ -33,7 +33,7 @@ export function RootNavigator() {
           {clergyScreens}
         </RootStack.Navigator>
         <BackgroundTasks />
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppPressable, AppText, Icon } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
@@ -15,6 +15,8 @@ const TABS = {
   More: { icon: 'squares-four', labelKey: 'common.tabs.more' },
 } as const;
 
+// React Native gives "tab" no trait on iOS, so VoiceOver would read it as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 // The five labels fit this width at scale 1, and grow only as far as the screen allows.
 const MIN_BAR_WIDTH = 300;
 
@@ -24,7 +26,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { width, isCompact } = useLayout();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       {state.routes.map((route, index) => {
         const { icon, labelKey } = TABS[route.name as keyof TabParams];
         const isSelected = index === state.index;
@@ -40,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <AppPressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(labelKey)}
             aria-selected={isSelected}
             onPress={handlePress}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { createStyles, radius } from '@/theme';
 
@@ -19,6 +19,11 @@ interface StepperProps {
 export function Stepper({ label, value, min, max, step = 1, formatValue, onChange }: StepperProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const changeValue = (nextValue: number) => {
+    onChange(nextValue);
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+  };
 
   return (
     <View style={styles.track}>
@@ -26,16 +31,16 @@ export function Stepper({ label, value, min, max, step = 1, formatValue, onChang
         icon="minus"
         label={t('common.decrease', { label })}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
       />
-      <AppText aria-live="polite" variant="title" align="center" style={styles.value}>
+      <AppText variant="title" align="center" style={styles.value}>
         {formatValue(value)}
       </AppText>
       <IconButton
         icon="plus"
         label={t('common.increase', { label })}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
       />
     </View>
   );

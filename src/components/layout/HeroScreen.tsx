@@ -38,7 +38,7 @@ export function HeroScreen({
 }: HeroScreenProps) {
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, top);
   const [isScrolled, setIsScrolled] = useState(false);
   const ScrollContainer = isForm ? FormScrollView : ScrollView;
 

@@ -6,6 +6,7 @@ import { useTheme } from '@/theme';
 /** Pull-to-refresh whose spinner shows for the user's own pull, never for a background refetch. */
 export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
+  topInset = 0,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -19,6 +20,7 @@ export function useRefreshControl(
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
+      progressViewOffset={topInset}
       tintColor={colors.textSecondary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

@@ -5,15 +5,18 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { IconButton } from '../buttons/IconButton';
 import { AppText } from '../text/AppText';
+import { useSheetRegistration } from './SheetHost';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -59,13 +62,13 @@ export function ModalSheet({ title, isOpen, onClose, children }: ModalSheetProps
   const sheetRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  // A notification or a link can open another screen, which the sheet must not cover.
+  const isVisible = useIsFocused() && isOpen;
+  useHardwareBack(isVisible ? onClose : undefined);
+  useSheetRegistration(isVisible);
 
   useEffect(() => {
-    if (!isOpen) {
+    if (!isVisible) {
       // Dismissing a sheet that the user already swiped away would block its next `present()`.
       if (isPresentedRef.current) sheetRef.current?.dismiss();
       return;
@@ -73,9 +76,7 @@ export function ModalSheet({ title, isOpen, onClose, children }: ModalSheetProps
     Keyboard.dismiss();
     isPresentedRef.current = true;
     sheetRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isOpen]);
+  }, [isVisible]);
 
   const handleDismiss = () => {
     isPresentedRef.current = false;
@@ -101,7 +102,14 @@ export function ModalSheet({ title, isOpen, onClose, children }: ModalSheetProps
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+          style={[
+            styles.content,
+            {
+              paddingBottom: Math.max(insets.bottom, spacing.lg),
+              marginLeft: insets.left,
+              marginRight: insets.right,
+            },
+          ]}
         >
           <View style={styles.header}>
             <AppText role="heading" variant="headline" maxScale={1.2} style={styles.title}>

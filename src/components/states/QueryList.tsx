@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -65,6 +65,8 @@ export function QueryList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
+      // Android draws edge to edge, so an open keyboard would cover the last rows.
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{ paddingHorizontal: spacing.screenPadding, paddingBottom }}
     />
   );

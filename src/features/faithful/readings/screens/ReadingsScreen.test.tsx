@@ -222,3 +222,11 @@ test("readings left open past midnight offer today's", async () => {
 
   expect(await screen.findByText('Czwartek')).toBeOnTheScreen();
 });
+
+test('an open sheet hides the readings from screen readers', async () => {
+  await renderFormulary();
+
+  await pressButton('Reading size');
+
+  expect(screen.getByText('Tekst Ewangelii', { includeHiddenElements: true })).not.toBeVisible();
+});
