@@ -26,8 +26,9 @@ function omitDraft({ drafts }: DraftState, omittedKey: string): DraftState['draf
   );
 }
 
-export function saveDraft(key: string, text: string): void {
-  useDraftStore.setState((state) => ({
+/** Updates the store at once, and rejects when the write to the device fails. */
+export async function saveDraft(key: string, text: string): Promise<void> {
+  await useDraftStore.setState((state) => ({
     drafts: { ...omitDraft(state, key), [key]: { text, savedAt: Date.now() } },
   }));
 }

@@ -8,8 +8,8 @@ export function useAnnouncementDraft(sunday: string) {
 
   return {
     text: useDraftStore(({ drafts }) => (key ? drafts[key]?.text : undefined)),
-    saveText(text: string) {
-      if (key) saveDraft(key, text);
+    async saveText(text: string) {
+      if (key) await saveDraft(key, text);
     },
     discardText() {
       if (key) deleteDraft(key);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -35,6 +36,12 @@ export function AnnouncementEditorScreen({
   });
   const text = draft.text ?? template?.body;
   const { fontSize, lineHeight } = typography.body;
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const handleChange = (nextText: string) =>
+    draft.saveText(nextText).then(
+      () => setHasSaveFailed(false),
+      () => setHasSaveFailed(true),
+    );
 
   return (
     <Screen>
@@ -62,14 +69,19 @@ export function AnnouncementEditorScreen({
               multiline
               maxLength={MAX_TEXT_LENGTH}
               value={text}
-              onChangeText={draft.saveText}
+              onChangeText={handleChange}
               style={[
                 styles.input,
                 { fontSize: fontSize * textScale, lineHeight: lineHeight * textScale },
               ]}
             />
-            <AppText variant="caption" color="textSecondary" align="center" maxScale={1.3}>
-              {t('clergy.announcements.autosave')}
+            <AppText
+              variant="caption"
+              color={hasSaveFailed ? 'danger' : 'textSecondary'}
+              align="center"
+              maxScale={1.3}
+            >
+              {t(`clergy.announcements.${hasSaveFailed ? 'saveFailed' : 'autosave'}`)}
             </AppText>
           </View>
         )}

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
@@ -111,4 +112,12 @@ test('warns while a placeholder remains', async () => {
   await renderWithDraft('Wielki Czwartek: [uzupełnij godziny]');
 
   expect(await screen.findByText('Check before reading out')).toBeOnTheScreen();
+});
+
+test('a draft that cannot be written says so', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+
+  await typeDraft('Mój tekst');
+
+  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
 });
