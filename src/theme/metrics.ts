@@ -22,7 +22,6 @@ export const sizes = {
   navigationBar: 56,
   tabBar: 60,
   quickAction: 52,
-  icon: 24,
   thumbnail: 96,
   badge: 28,
   checkbox: 28,
@@ -42,9 +41,7 @@ export const shadows = {
 };
 
 export const durations = {
-  press: 100,
   fade: 200,
-  sheet: 300,
   livePulse: 1000,
   shimmer: 1500,
   toast: 5000,

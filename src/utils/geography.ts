@@ -3,7 +3,7 @@ export interface Coordinates {
   lng: number;
 }
 
-export interface Bounds {
+interface Bounds {
   north: number;
   south: number;
   east: number;

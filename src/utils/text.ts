@@ -27,6 +27,10 @@ export function insertNonBreakingSpaces(text: string): string {
   );
 }
 
+export function splitParagraphs(text: string): string[] {
+  return text.split(/\n\s*\n/).filter((paragraph) => paragraph.trim() !== '');
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -9,7 +9,7 @@ import {
 
 const SELECTION_ROLES = new Set<PressableProps['role']>(['checkbox', 'radio', 'switch']);
 
-export interface AppPressableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+interface AppPressableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }

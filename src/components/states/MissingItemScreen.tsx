@@ -2,18 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
-import type { QueryState } from './queryState';
-import { QueryView } from './QueryView';
+import { QueryView, type QueryStateProps } from './QueryView';
 import { StateView } from './StateView';
 
 /** Replaces a detail screen while the list that holds its item is loading, failed or lacks it. */
-export function MissingItemScreen({ title, query }: { title: string; query: QueryState<unknown> }) {
+export function MissingItemScreen({
+  title,
+  ...stateProps
+}: QueryStateProps<unknown> & { title: string }) {
   const { t } = useTranslation();
 
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <QueryView query={query}>
+      <QueryView {...stateProps}>
         {() => (
           <StateView
             icon="magnifying-glass"

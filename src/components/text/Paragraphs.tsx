@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
+import { splitParagraphs } from '@/utils/text';
 
 import { AppText, type AppTextProps } from './AppText';
 
@@ -8,7 +9,7 @@ import { AppText, type AppTextProps } from './AppText';
 export function Paragraphs({ text, ...textProps }: AppTextProps & { text: string }) {
   return (
     <View style={styles.paragraphs}>
-      {text.split(/\n\s*\n/).map((paragraph, index) => (
+      {splitParagraphs(text).map((paragraph, index) => (
         <AppText
           key={index}
           accessibilityLanguage="pl"

@@ -6,7 +6,7 @@ import { PUBLIC_QUERY_KEY, revalidateResponse, type CachedResponse } from './pub
 const MAX_PERSISTED_PAGE_COUNT = 2;
 
 type Cursor = string | null;
-export type CachedPages<Page> = InfiniteData<CachedResponse<Page>, Cursor>;
+type CachedPages<Page> = InfiniteData<CachedResponse<Page>, Cursor>;
 
 export function isCachedPages<Page>(data: unknown): data is CachedPages<Page> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;

@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing, useTheme } from '@/theme';
 import { getBounds, type Coordinates } from '@/utils/geography';
 
-export interface MapPin extends Coordinates {
+interface MapPin extends Coordinates {
   id: number;
   name: string;
 }
 
-export type MapFailure = 'missingToken' | 'loadFailed';
+type MapFailure = 'missingToken' | 'loadFailed';
 
 export interface MapViewProps {
   /** The camera fits them, so there must be at least one. */

@@ -1,7 +1,7 @@
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
-export interface CalendarEntry {
+interface CalendarEntry {
   title: string;
   startDate: Date;
   endDate: Date;

@@ -3,9 +3,9 @@ import * as Location from 'expo-location';
 import type { Coordinates } from '@/utils/geography';
 
 /** `blocked` means that only the phone's settings can grant the permission. */
-export type LocationFailure = 'denied' | 'blocked' | 'unavailable';
+type LocationFailure = 'denied' | 'blocked' | 'unavailable';
 
-export type LocationResult =
+type LocationResult =
   | { position: Coordinates; failure?: undefined }
   | { position?: undefined; failure: LocationFailure };
 

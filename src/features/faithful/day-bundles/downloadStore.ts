@@ -10,7 +10,7 @@ import { listDates } from '@/utils/dates';
 import { getAudioPath, listAudioUrls, readBundles } from './dayFiles';
 import { DOWNLOAD_DAY_COUNT, fetchChangedDays, fetchManifest, type DayStore } from './daySync';
 
-export interface DownloadState {
+interface DownloadState {
   status: 'idle' | 'running' | 'completed' | 'cancelled' | 'failed' | 'storageFull';
   completedDayCount: number;
   includesAudio: boolean;

@@ -4,7 +4,6 @@ export { DevotionHours } from './components/DevotionHours';
 export { LiveBadge } from './components/LiveBadge';
 export { MapMarker, MapPattern } from './components/MapArtwork';
 export { MassTimes, TimeChip } from './components/MassTimes';
-export { ParishFallbackScreen } from './components/ParishFallbackScreen';
 export { ParishHero, getHeroColor } from './components/ParishHero';
 export { ParishImage, ParishThumbnail } from './components/ParishImage';
 export { ParishOffice, PhoneRow, SickCallRow } from './components/ParishOffice';

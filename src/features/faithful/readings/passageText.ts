@@ -8,10 +8,6 @@ export function getSpokenText(text: string): string {
   return text.replace(CHANT_MARKS, ' ').replace(VERSE_NUMBERS, ' ').replace(/\s+/g, ' ').trim();
 }
 
-export function splitParagraphs(text: string): string[] {
-  return text.split(/\n\s*\n/).filter((paragraph) => paragraph.trim() !== '');
-}
-
 /** Quotes the first words of `text`. */
 export function getExcerpt(text: string): string {
   const opening = `${getSpokenText(text)} `.slice(0, MAX_EXCERPT_LENGTH + 1);

@@ -6,11 +6,8 @@ import {
   HeroScreen,
   ListGroup,
   ListRow,
-  QueryView,
-  Screen,
-  ScreenHeader,
+  MissingItemScreen,
   SectionHeader,
-  StateView,
   SurfaceCard,
 } from '@/components';
 import { formatDate } from '@/i18n/format';
@@ -26,21 +23,7 @@ export function ClergyProfileScreen({ navigation, route }: RootScreenProps<'Cler
   const { t } = useTranslation();
   const query = useClergyQuery();
   const person = query.data?.items.find((item) => item.id === route.params.clergyId);
-  if (!person)
-    return (
-      <Screen>
-        <ScreenHeader title={t('common.more.clergy')} />
-        <QueryView query={query}>
-          {() => (
-            <StateView
-              icon="users"
-              title={t('common.notFound.title')}
-              message={t('common.notFound.message')}
-            />
-          )}
-        </QueryView>
-      </Screen>
-    );
+  if (!person) return <MissingItemScreen title={t('common.more.clergy')} query={query} />;
 
   const { parishId } = person;
 

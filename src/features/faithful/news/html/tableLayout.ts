@@ -4,7 +4,7 @@ interface SpanningCell {
   attributes: { colspan?: string; rowspan?: string };
 }
 
-export interface TableSlot<Cell> {
+interface TableSlot<Cell> {
   /** Absent under a cell that spans down from an earlier row. */
   cell?: Cell;
   columnCount: number;

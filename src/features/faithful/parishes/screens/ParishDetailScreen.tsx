@@ -4,16 +4,15 @@ import {
   HeroScreen,
   LabeledButton,
   MessageBanner,
+  MissingItemScreen,
   ScreenFooter,
   ScreenHeader,
-  useQueryContent,
 } from '@/components';
 import { ParishClergy } from '@/features/faithful/clergy-directory';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { AddressCard } from '../components/AddressCard';
 import { ContactActions } from '../components/ContactActions';
-import { ParishFallbackScreen } from '../components/ParishFallbackScreen';
 import { getHeroColor, ParishHero } from '../components/ParishHero';
 import { ParishOffice } from '../components/ParishOffice';
 import { ParishSchedule } from '../components/ParishSchedule';
@@ -47,9 +46,15 @@ export function ParishDetailScreen({ route }: RootScreenProps<'ParishDetail'>) {
   const { t } = useTranslation();
   const refreshParish = useParishRefresh();
   const query = useParishQuery(route.params.parishId);
-  const { data: parish, fallback } = useQueryContent({ query, skeleton: <ParishSkeleton /> });
+  const parish = query.data;
   if (!parish)
-    return <ParishFallbackScreen title={t('parishes.detail.title')} fallback={fallback} />;
+    return (
+      <MissingItemScreen
+        title={t('parishes.detail.title')}
+        query={query}
+        skeleton={<ParishSkeleton />}
+      />
+    );
 
   const deanery = parish.deanery && t('parishes.detail.deanery', { name: parish.deanery });
   const subtitle = [parish.town !== parish.deanery && parish.town, deanery]

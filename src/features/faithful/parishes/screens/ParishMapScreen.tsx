@@ -3,26 +3,23 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   LabeledButton,
+  MissingItemScreen,
   openDirections,
   Screen,
   ScreenFooter,
   ScreenHeader,
-  useQueryContent,
 } from '@/components';
 import type { RootScreenProps } from '@/types/navigation';
 
-import { ParishFallbackScreen } from '../components/ParishFallbackScreen';
 import { ParishMap } from '../components/ParishMap';
 import { formatAddress } from '../format';
 import { useParishQuery } from '../hooks/useParishQueries';
 
 export function ParishMapScreen({ route }: RootScreenProps<'ParishMap'>) {
   const { t } = useTranslation();
-  const { data: parish, fallback } = useQueryContent({
-    query: useParishQuery(route.params.parishId),
-  });
-  if (!parish)
-    return <ParishFallbackScreen title={t('parishes.catalogue.map')} fallback={fallback} />;
+  const query = useParishQuery(route.params.parishId);
+  const parish = query.data;
+  if (!parish) return <MissingItemScreen title={t('parishes.catalogue.map')} query={query} />;
 
   return (
     <Screen>

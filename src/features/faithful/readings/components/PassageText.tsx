@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components';
 import type { Passage } from '@/services/api/generated';
 import { spacing } from '@/theme';
-import { insertNonBreakingSpaces } from '@/utils/text';
+import { insertNonBreakingSpaces, splitParagraphs } from '@/utils/text';
 
-import { getSpokenText, splitParagraphs } from '../passageText';
+import { getSpokenText } from '../passageText';
 
 export function PassageText({ passage }: { passage: Passage }) {
   const { t } = useTranslation();

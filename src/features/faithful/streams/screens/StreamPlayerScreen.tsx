@@ -6,20 +6,15 @@ import {
   IconButton,
   LabeledButton,
   ListGroup,
+  MissingItemScreen,
   openLink,
   Screen,
   ScreenFooter,
   ScreenHeader,
   ScreenScroll,
   StateView,
-  useQueryContent,
 } from '@/components';
-import {
-  ParishFallbackScreen,
-  ParishSkeleton,
-  SickCallRow,
-  useParishQuery,
-} from '@/features/faithful/parishes';
+import { ParishSkeleton, SickCallRow, useParishQuery } from '@/features/faithful/parishes';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useWakeLock } from '@/hooks/useWakeLock';
 import { spacing } from '@/theme';
@@ -33,11 +28,17 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
   const { t } = useTranslation();
   const [playerState, setPlayerState] = useState<'inline' | 'expanded' | 'failed'>('inline');
   const query = useParishQuery(route.params.parishId);
-  const { data: parish, fallback } = useQueryContent({ query, skeleton: <ParishSkeleton /> });
+  const parish = query.data;
   useWakeLock();
   useHardwareBack(playerState === 'expanded' ? () => setPlayerState('inline') : undefined);
   if (!parish?.streamUrl)
-    return <ParishFallbackScreen title={t('parishes.streams.massStream')} fallback={fallback} />;
+    return (
+      <MissingItemScreen
+        title={t('parishes.streams.massStream')}
+        query={query}
+        skeleton={<ParishSkeleton />}
+      />
+    );
 
   const { streamUrl } = parish;
   const sickCallPhone = parish.sickCallPhone ?? parish.phone;

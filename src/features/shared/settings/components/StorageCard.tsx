@@ -19,7 +19,7 @@ export function StorageCard() {
   const { dates = [], hasAudio, byteCount = 0 } = useDownloadSummaryQuery().data ?? {};
   const clearMutation = useClearDownloads();
   const [isConfirming, setIsConfirming] = useState(false);
-  const lastDate = [...dates].sort().at(-1);
+  const lastDate = dates.at(-1);
 
   const clearDownloads = () =>
     clearMutation.mutate(undefined, {
