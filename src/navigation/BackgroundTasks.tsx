@@ -1,7 +1,11 @@
 import { useStoredDaySync } from '@/features/faithful/day-bundles';
 import { useSavedFileSync } from '@/features/faithful/news';
 import { useLiveUpdates } from '@/features/shared/live-updates';
-import { useNotificationTaps, usePushTokenSync } from '@/features/shared/notifications';
+import {
+  useNotificationTaps,
+  useParishTopicSync,
+  usePushTokenSync,
+} from '@/features/shared/notifications';
 import { useUsageReporting } from '@/features/shared/usage';
 import { useSessionLifecycle } from '@/services/session/useSessionLifecycle';
 
@@ -11,6 +15,7 @@ export function BackgroundTasks() {
   useSavedFileSync();
   useLiveUpdates();
   usePushTokenSync();
+  useParishTopicSync();
   useNotificationTaps();
   useUsageReporting();
   useSessionLifecycle();

@@ -11,6 +11,14 @@ import { FormationScreen } from '@/features/clergy/formation';
 import { NoticeBoardScreen } from '@/features/clergy/notice-board';
 import { ObligationsScreen } from '@/features/clergy/obligations';
 import { ClergyPanelScreen } from '@/features/clergy/panel';
+import {
+  AnnouncementPublishScreen,
+  DayHoursScreen,
+  IntentionFormScreen,
+  IntentionPasteScreen,
+  IntentionPreviewScreen,
+  ParishEditorScreen,
+} from '@/features/clergy/parish-editor';
 import { RetreatsScreen } from '@/features/clergy/retreats';
 import { PasswordResetScreen, SignInScreen } from '@/features/clergy/sign-in';
 import { useSessionStore } from '@/services/session/sessionStore';
@@ -38,6 +46,12 @@ export function ClergyNavigator() {
           <Stack.Screen name="AnnouncementEditor" component={AnnouncementEditorScreen} />
           <Stack.Screen name="AddressBook" component={AddressBookScreen} />
           <Stack.Screen name="NameDays" component={NameDaysScreen} />
+          <Stack.Screen name="ParishEditor" component={ParishEditorScreen} />
+          <Stack.Screen name="AnnouncementPublish" component={AnnouncementPublishScreen} />
+          <Stack.Screen name="IntentionPaste" component={IntentionPasteScreen} />
+          <Stack.Screen name="IntentionPreview" component={IntentionPreviewScreen} />
+          <Stack.Screen name="IntentionForm" component={IntentionFormScreen} />
+          <Stack.Screen name="DayHours" component={DayHoursScreen} />
         </>
       ) : (
         <>

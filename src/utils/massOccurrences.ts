@@ -5,7 +5,7 @@ import type { WarsawTime } from './warsawTime';
 const MAX_COUNTDOWN_MINUTES = 90;
 
 /** A Mass or the Good Friday liturgy, as opposed to confession and adoration. */
-export function isCelebration({ kind }: MassOccurrence): boolean {
+export function isCelebration({ kind }: Pick<MassOccurrence, 'kind'>): boolean {
   return kind === 'mass' || kind === 'liturgy';
 }
 

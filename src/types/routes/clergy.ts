@@ -1,5 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 export type ClergyStackParams = {
   SignIn: undefined;
@@ -11,11 +14,19 @@ export type ClergyStackParams = {
   Retreats: undefined;
   CashOffice: undefined;
   NoticeBoard: undefined;
-  AnnouncementHelper: undefined;
+  AnnouncementHelper: { sunday?: string } | undefined;
   AnnouncementEditor: { sunday: string };
   AddressBook: undefined;
   NameDays: undefined;
+  ParishEditor: { parishId: number; tab?: 'announcements' | 'intentions' | 'hours'; date?: string };
+  AnnouncementPublish: { parishId: number; sunday: string };
+  IntentionPaste: { parishId: number };
+  IntentionPreview: { parishId: number };
+  IntentionForm: { parishId: number; date?: string; intentionId?: number };
+  DayHours: { parishId: number; date: string };
 };
+
+export type ClergyNavigation = NativeStackNavigationProp<ClergyStackParams>;
 
 export type ClergyScreenProps<Name extends keyof ClergyStackParams> = NativeStackScreenProps<
   ClergyStackParams,

@@ -1,5 +1,11 @@
 import type { AnnouncementTemplate } from '@/services/api/generated';
+import { addDays, getWeekStart } from '@/utils/dates';
 import type { TextDocument } from '@/utils/textDocument';
+
+/** Returns the Sunday on or after `date`. */
+export function getUpcomingSunday(date: string): string {
+  return addDays(getWeekStart(date), 6);
+}
 
 export function createAnnouncementDocument(
   template: AnnouncementTemplate,

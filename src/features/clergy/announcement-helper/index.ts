@@ -1,2 +1,4 @@
+export { getUpcomingSunday, hasPlaceholder } from './announcementDocument';
+export { TEMPLATE_KEY, useAnnouncementText } from './hooks/useAnnouncementText';
 export { AnnouncementEditorScreen } from './screens/AnnouncementEditorScreen';
 export { AnnouncementHelperScreen } from './screens/AnnouncementHelperScreen';

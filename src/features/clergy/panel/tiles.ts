@@ -2,6 +2,13 @@ import type { IconName } from '@/components';
 import type { PaletteName } from '@/theme';
 import type { ClergyStackParams } from '@/types/routes/clergy';
 
+interface TileDefinition {
+  route: keyof ClergyStackParams;
+  labelKey: string;
+  icon: IconName;
+  palette: PaletteName;
+}
+
 export const PANEL_TILES = [
   {
     route: 'Formation',
@@ -27,11 +34,14 @@ export const PANEL_TILES = [
   },
   { route: 'AddressBook', labelKey: 'clergy.addressBook.title', icon: 'phone', palette: 'navy' },
   { route: 'NameDays', labelKey: 'clergy.nameDays.title', icon: 'gift', palette: 'violet' },
-] as const satisfies {
-  route: keyof ClergyStackParams;
-  labelKey: string;
-  icon: IconName;
-  palette: PaletteName;
-}[];
+] as const satisfies TileDefinition[];
+
+/** Shown above the grid to a priest who may edit his parish. */
+export const PARISH_EDITOR_TILE = {
+  route: 'ParishEditor',
+  labelKey: 'parishEditor.title',
+  icon: 'church',
+  palette: 'green',
+} as const satisfies TileDefinition;
 
 export type Tile = (typeof PANEL_TILES)[number];

@@ -1,3 +1,5 @@
+import { addDays } from '@/utils/dates';
+
 /** HH:mm bounds, both inclusive. */
 export interface TimeWindow {
   fromTime: string;
@@ -36,4 +38,9 @@ export function toggleWeekday(filter: MassFilter, weekday: number): MassFilter {
 
 export function selectDate(filter: MassFilter, date: string): MassFilter {
   return { ...filter, weekdays: [], date };
+}
+
+/** A Mass on the previous evening fulfils the obligation (can. 1248 §1). 16:00 is its safe start. */
+export function createEveFilter(holyDayDate: string): MassFilter {
+  return { ...DEFAULT_FILTER, date: addDays(holyDayDate, -1), fromTime: '16:00' };
 }

@@ -50,3 +50,20 @@ export async function registerRotatedToken(currentToken: string): Promise<void> 
   const { topics, token } = useSubscriptionStore.getState();
   if (token !== null && token !== currentToken) await replaceSubscription(currentToken, topics);
 }
+
+export function getParishTopic(parishId: number): string {
+  return `parish:${parishId}`;
+}
+
+export function isParishTopic(topic: string): boolean {
+  return topic.startsWith('parish:');
+}
+
+/** Points the parish topic at `parishId`, if the user follows one. */
+export async function moveParishTopic(parishId: number): Promise<void> {
+  const { topics, token } = useSubscriptionStore.getState();
+  const movedTopics = topics.map((topic) =>
+    isParishTopic(topic) ? getParishTopic(parishId) : topic,
+  );
+  if (token !== null) await replaceSubscription(token, movedTopics);
+}

@@ -8,10 +8,19 @@ interface AnnouncementPreviewProps {
   title: string;
   text: string;
   isDraft: boolean;
+  isPublished: boolean;
 }
 
-export function AnnouncementPreview({ title, text, isDraft }: AnnouncementPreviewProps) {
+export function AnnouncementPreview({
+  title,
+  text,
+  isDraft,
+  isPublished,
+}: AnnouncementPreviewProps) {
   const { t } = useTranslation();
+  const sourceKey = isPublished
+    ? 'parishEditor.announcements.published'
+    : 'clergy.announcements.template';
 
   return (
     <>
@@ -24,7 +33,7 @@ export function AnnouncementPreview({ title, text, isDraft }: AnnouncementPrevie
       )}
       <SurfaceCard>
         <AppText variant="overline" color="textRubric">
-          {t(isDraft ? 'clergy.announcements.draft' : 'clergy.announcements.template')}
+          {t(isDraft ? 'clergy.announcements.draft' : sourceKey)}
         </AppText>
         <AppText role="heading" variant="title">
           {title}

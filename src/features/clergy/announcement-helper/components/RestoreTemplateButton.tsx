@@ -5,9 +5,12 @@ import { ConfirmSheet, LabeledButton } from '@/components';
 
 export function RestoreTemplateButton({
   hasDraft,
+  isPublished,
   onRestore,
 }: {
   hasDraft: boolean;
+  /** Discarding the draft then returns to the published text. */
+  isPublished: boolean;
   onRestore: () => void;
 }) {
   const { t } = useTranslation();
@@ -19,12 +22,20 @@ export function RestoreTemplateButton({
         <LabeledButton
           variant="outlined"
           icon="arrow-counter-clockwise"
-          label={t('clergy.announcements.restore.label')}
+          label={t(
+            isPublished
+              ? 'parishEditor.announcements.revert'
+              : 'clergy.announcements.restore.label',
+          )}
           onPress={() => setIsSheetOpen(true)}
         />
       )}
       <ConfirmSheet
-        title={t('clergy.announcements.restore.title')}
+        title={t(
+          isPublished
+            ? 'parishEditor.announcements.revertTitle'
+            : 'clergy.announcements.restore.title',
+        )}
         message={t('clergy.announcements.restore.message')}
         confirmLabel={t('clergy.announcements.restore.confirm')}
         isOpen={isSheetOpen}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -16,8 +15,7 @@ import { useSettingsStore } from '@/services/settings/settingsStore';
 import { createStyles, radius, spacing, typography } from '@/theme';
 import type { ClergyScreenProps } from '@/types/routes/clergy';
 
-import { useAnnouncementDraft } from '../hooks/useAnnouncementDraft';
-import { useTemplateQuery } from '../hooks/useTemplateQuery';
+import { useAnnouncementText } from '../hooks/useAnnouncementText';
 
 const MAX_TEXT_LENGTH = 20_000;
 
@@ -29,19 +27,10 @@ export function AnnouncementEditorScreen({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const textScale = useSettingsStore((settings) => settings.textScale);
-  const draft = useAnnouncementDraft(route.params.sunday);
+  const { text, draft, query } = useAnnouncementText(route.params.sunday);
   // Unlike the rest of the panel, the editor stays open when the connection drops.
-  const { data: template, fallback } = useQueryContent({
-    query: useTemplateQuery(route.params.sunday),
-  });
-  const text = draft.text ?? template?.body;
+  const { fallback } = useQueryContent({ query });
   const { fontSize, lineHeight } = typography.body;
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
-  const handleChange = (nextText: string) =>
-    draft.saveText(nextText).then(
-      () => setHasSaveFailed(false),
-      () => setHasSaveFailed(true),
-    );
 
   return (
     <Screen>
@@ -69,7 +58,7 @@ export function AnnouncementEditorScreen({
               multiline
               maxLength={MAX_TEXT_LENGTH}
               value={text}
-              onChangeText={handleChange}
+              onChangeText={draft.saveText}
               style={[
                 styles.input,
                 { fontSize: fontSize * textScale, lineHeight: lineHeight * textScale },
@@ -77,11 +66,11 @@ export function AnnouncementEditorScreen({
             />
             <AppText
               variant="caption"
-              color={hasSaveFailed ? 'danger' : 'textSecondary'}
+              color={draft.hasSaveFailed ? 'danger' : 'textSecondary'}
               align="center"
               maxScale={1.3}
             >
-              {t(`clergy.announcements.${hasSaveFailed ? 'saveFailed' : 'autosave'}`)}
+              {t(`clergy.announcements.${draft.hasSaveFailed ? 'saveFailed' : 'autosave'}`)}
             </AppText>
           </View>
         )}

@@ -11,32 +11,31 @@ import {
   ScreenScroll,
   useQueryContent,
 } from '@/components';
+import { PasteButton } from '@/features/clergy/drafts';
 import { useLayout } from '@/hooks/useLayout';
+import { useRouteDate } from '@/hooks/useRouteDate';
+import { useEditableParishId } from '@/services/session/useProfileQuery';
 import type { ClergyScreenProps } from '@/types/routes/clergy';
-import { addDays, getWeekStart } from '@/utils/dates';
-import { getToday } from '@/utils/warsawTime';
 
-import { createAnnouncementDocument } from '../announcementDocument';
+import { createAnnouncementDocument, getUpcomingSunday } from '../announcementDocument';
 import { AnnouncementPreview } from '../components/AnnouncementPreview';
 import { RestoreTemplateButton } from '../components/RestoreTemplateButton';
 import { SharePdfButton } from '../components/SharePdfButton';
 import { SundayStepper } from '../components/SundayStepper';
-import { useAnnouncementDraft } from '../hooks/useAnnouncementDraft';
-import { useTemplateQuery } from '../hooks/useTemplateQuery';
+import { useAnnouncementText } from '../hooks/useAnnouncementText';
 
-function getUpcomingSunday(): string {
-  return addDays(getWeekStart(getToday()), 6);
-}
-
-export function AnnouncementHelperScreen({ navigation }: ClergyScreenProps<'AnnouncementHelper'>) {
+export function AnnouncementHelperScreen({
+  navigation,
+  route,
+}: ClergyScreenProps<'AnnouncementHelper'>) {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
-  const [sunday, setSunday] = useState(getUpcomingSunday);
-  const draft = useAnnouncementDraft(sunday);
-  const query = useTemplateQuery(sunday);
+  const parishId = useEditableParishId();
+  const [sunday, setSunday] = useState(getUpcomingSunday(useRouteDate(route.params?.sunday)));
+  const { text = '', draft, query } = useAnnouncementText(sunday);
   const { data: template, fallback } = useQueryContent({ query, requiresConnection: true });
   const hasDraft = draft.text !== undefined;
-  const text = draft.text ?? template?.body ?? '';
+  const isPublished = Boolean(template?.publishedBody);
   const textDocument = template && createAnnouncementDocument(template, text);
 
   return (
@@ -49,21 +48,40 @@ export function AnnouncementHelperScreen({ navigation }: ClergyScreenProps<'Anno
           <>
             <ControlRow>
               <LabeledButton
+                variant={parishId === null ? 'gold' : 'navy'}
                 icon="pencil-simple"
                 label={t('clergy.announcements.edit')}
                 onPress={() => navigation.navigate('AnnouncementEditor', { sunday })}
               />
               <SharePdfButton textDocument={textDocument} />
             </ControlRow>
+            {parishId !== null && <PasteButton draft={draft} />}
             {isLargeText && <DocumentActions textDocument={textDocument} />}
-            <AnnouncementPreview title={textDocument.title} text={text} isDraft={hasDraft} />
-            <RestoreTemplateButton hasDraft={hasDraft} onRestore={draft.discardText} />
+            <AnnouncementPreview
+              title={textDocument.title}
+              text={text}
+              isDraft={hasDraft}
+              isPublished={isPublished}
+            />
+            <RestoreTemplateButton
+              hasDraft={hasDraft}
+              isPublished={isPublished}
+              onRestore={draft.discardText}
+            />
           </>
         )}
       </ScreenScroll>
-      {textDocument && !isLargeText && (
+      {textDocument && (!isLargeText || parishId !== null) && (
         <ScreenFooter>
-          <DocumentActions textDocument={textDocument} />
+          {!isLargeText && <DocumentActions textDocument={textDocument} />}
+          {parishId !== null && (
+            <LabeledButton
+              icon="megaphone"
+              label={t('parishEditor.announcements.openPreview')}
+              disabled={text === template.publishedBody}
+              onPress={() => navigation.navigate('AnnouncementPublish', { parishId, sunday })}
+            />
+          )}
         </ScreenFooter>
       )}
     </Screen>

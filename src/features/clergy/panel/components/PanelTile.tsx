@@ -5,19 +5,20 @@ import { AppText, ArchTile, SurfaceCard } from '@/components';
 import { createStyles, radius, spacing } from '@/theme';
 
 import type { TileBadge } from '../hooks/useTileBadges';
-import type { Tile } from '../tiles';
+import type { PARISH_EDITOR_TILE, Tile } from '../tiles';
 
 export const TILE_HEIGHT = 138;
 
 interface PanelTileProps {
-  tile: Tile;
+  tile: Tile | typeof PARISH_EDITOR_TILE;
+  subtitle?: string;
   badge?: TileBadge;
   /** A full-width tile puts its label beside the arch. */
   isFullWidth: boolean;
   onPress: () => void;
 }
 
-export function PanelTile({ tile, badge, isFullWidth, onPress }: PanelTileProps) {
+export function PanelTile({ tile, subtitle, badge, isFullWidth, onPress }: PanelTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(tile.labelKey);
@@ -31,9 +32,18 @@ export function PanelTile({ tile, badge, isFullWidth, onPress }: PanelTileProps)
     >
       <ArchTile icon={tile.icon} palette={tile.palette} width={isFullWidth ? 44 : 60} />
       <View style={isFullWidth ? styles.fullWidthLabel : styles.label}>
-        <AppText variant="badge" align={isFullWidth ? 'left' : 'center'} maxScale={2}>
+        <AppText
+          variant={subtitle ? 'cardTitle' : 'badge'}
+          align={isFullWidth ? 'left' : 'center'}
+          maxScale={2}
+        >
           {label}
         </AppText>
+        {subtitle ? (
+          <AppText variant="bodySmall" color="textSecondary" maxScale={1.5}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </View>
       {hasBadge && (
         <View style={[styles.badge, !isFullWidth && styles.cornerBadge]}>

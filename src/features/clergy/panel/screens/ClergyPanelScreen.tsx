@@ -10,18 +10,20 @@ import {
 import { ObligationReminder, usePendingObligations } from '@/features/clergy/obligations';
 import { SignOutButton } from '@/features/clergy/sign-in';
 import { PRIVATE_QUERY_KEY } from '@/services/session/sessionStore';
-import { useProfileQuery } from '@/services/session/useProfileQuery';
+import { useEditableParishId, useProfileQuery } from '@/services/session/useProfileQuery';
 import { spacing } from '@/theme';
 import type { ClergyScreenProps } from '@/types/routes/clergy';
 
 import { PanelHero } from '../components/PanelHero';
 import { PanelTile, TILE_HEIGHT } from '../components/PanelTile';
+import { ParishEditorTile } from '../components/ParishEditorTile';
 import { TileGrid } from '../components/TileGrid';
 import { useTileBadges } from '../hooks/useTileBadges';
 
 export function ClergyPanelScreen({ navigation }: ClergyScreenProps<'ClergyPanel'>) {
   const queryClient = useQueryClient();
   const profileQuery = useProfileQuery();
+  const parishId = useEditableParishId();
   const badges = useTileBadges();
   const [urgentObligation] = usePendingObligations();
   const refetchPanel = () => queryClient.invalidateQueries({ queryKey: [PRIVATE_QUERY_KEY] });
@@ -46,6 +48,12 @@ export function ClergyPanelScreen({ navigation }: ClergyScreenProps<'ClergyPanel
         <ObligationReminder
           obligation={urgentObligation}
           onPress={() => navigation.navigate('Obligations')}
+        />
+      )}
+      {profile && parishId !== null && (
+        <ParishEditorTile
+          parishId={parishId}
+          onPress={() => navigation.navigate('ParishEditor', { parishId })}
         />
       )}
       {fallback ?? (

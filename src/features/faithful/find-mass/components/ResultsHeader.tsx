@@ -7,14 +7,17 @@ import { formatDate, formatRelativeDate, formatTime } from '@/i18n/format';
 import { spacing } from '@/theme';
 import { capitalizeText } from '@/utils/text';
 
+import type { EveSection } from '../hooks/useHolyDaySearch';
 import type { MassSearch } from '../hooks/useMassSearch';
 import { isSameWindow, WHOLE_DAY, type MassFilter } from '../massFilter';
 import { countMasses, type MassResult } from '../massSearch';
+import { HolyDaySections } from './HolyDaySections';
 import { LocationBanner } from './LocationBanner';
 
 interface ResultsHeaderProps {
   filter: MassFilter;
   search: MassSearch;
+  eveSection?: EveSection;
   onOpenFilters: () => void;
 }
 
@@ -77,6 +80,7 @@ export function ResultsHeader(props: ResultsHeaderProps) {
         <FilterChip {...props} />
       </ChipGroup>
       <LocationBanner />
+      {props.eveSection && <HolyDaySections {...props.eveSection} />}
       {missingDates.length > 0 && (
         <MessageBanner
           tone="warning"

@@ -9,8 +9,8 @@ import { FilterSheet } from '../components/FilterSheet';
 import { MassResultCard } from '../components/MassResultCard';
 import { ResultsFooter } from '../components/ResultsFooter';
 import { ResultsHeader } from '../components/ResultsHeader';
+import { useHolyDaySearch } from '../hooks/useHolyDaySearch';
 import { useMassFilter } from '../hooks/useMassFilter';
-import { useMassSearch } from '../hooks/useMassSearch';
 import { DEFAULT_FILTER, selectDate } from '../massFilter';
 import { countMasses } from '../massSearch';
 
@@ -20,12 +20,17 @@ export function FindMassScreen(screenProps: TabScreenProps<'FindMass'>) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // Undefined while the search field is hidden.
   const [searchTerm, setSearchTerm] = useState<string>();
-  const search = useMassSearch(filter, searchTerm ?? '');
+  const { search, appliedFilter, eveSection } = useHolyDaySearch(filter, searchTerm ?? '');
   const isSearchShown = searchTerm !== undefined;
 
   const clearFilters = () => {
     setFilter(DEFAULT_FILTER);
     setSearchTerm(undefined);
+  };
+  const openFilters = () => {
+    // The sheet edits `filter`, which the eve section does not use.
+    eveSection?.setIsSelected(false);
+    setIsSheetOpen(true);
   };
   const showTomorrow = () => setFilter(selectDate(filter, addDays(search.now.date, 1)));
 
@@ -61,9 +66,10 @@ export function FindMassScreen(screenProps: TabScreenProps<'FindMass'>) {
             )}
             {(search.query.data || filter.date) && (
               <ResultsHeader
-                filter={filter}
+                filter={appliedFilter}
                 search={search}
-                onOpenFilters={() => setIsSheetOpen(true)}
+                eveSection={eveSection}
+                onOpenFilters={openFilters}
               />
             )}
           </>

@@ -1,18 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AppText,
-  ListGroup,
-  ListRow,
-  QuerySection,
-  SectionHeader,
-  SurfaceCard,
-  TextSkeleton,
-} from '@/components';
-import { formatDate } from '@/i18n/format';
+import { ListGroup, ListRow, QuerySection, TextSkeleton } from '@/components';
 import { listAnnouncements, type Announcement } from '@/services/api/generated';
 import { createPublicQuery } from '@/services/api/publicQuery';
+
+import { AnnouncementText } from './AnnouncementText';
 
 function AnnouncementList({ announcements }: { announcements: Announcement[] }) {
   const { t } = useTranslation();
@@ -29,15 +22,7 @@ function AnnouncementList({ announcements }: { announcements: Announcement[] }) 
     );
 
   return announcements.map(({ id, weekOf, body }) => (
-    <SurfaceCard key={id}>
-      <SectionHeader
-        variant="overline"
-        title={t('parishes.announcements.weekOf', { date: formatDate(weekOf, 'full') })}
-      />
-      <AppText selectable accessibilityLanguage="pl" android_hyphenationFrequency="normal">
-        {body}
-      </AppText>
-    </SurfaceCard>
+    <AnnouncementText key={id} weekOf={weekOf} body={body} />
   ));
 }
 

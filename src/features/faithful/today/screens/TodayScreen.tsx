@@ -11,6 +11,7 @@ import { liturgicalColors, useTheme } from '@/theme';
 import { getWeekday } from '@/utils/dates';
 
 import { GospelCard } from '../components/GospelCard';
+import { HolyDayCard } from '../components/HolyDayCard';
 import { LiturgicalHero } from '../components/LiturgicalHero';
 import { PrayerTiles } from '../components/PrayerTiles';
 import { TodaySkeleton } from '../components/TodaySkeleton';
@@ -60,6 +61,7 @@ export function TodayScreen() {
     >
       <GospelCard bundle={bundle} />
       <CachedBanner query={bundleQuery} />
+      {bundle.holyDay && <HolyDayCard holyDay={bundle.holyDay} />}
       <PrayerTiles date={today} />
       <ResolutionCard date={today} />
       <SaintCard bundle={bundle} />

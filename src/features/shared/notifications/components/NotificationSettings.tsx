@@ -4,6 +4,7 @@ import { LabeledButton, ListGroup, MessageBanner, showErrorToast } from '@/compo
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { ParishTopicSwitch } from './ParishTopicSwitch';
 import { TopicSwitch } from './TopicSwitch';
 
 export function NotificationSettings() {
@@ -33,6 +34,7 @@ export function NotificationSettings() {
         </MessageBanner>
       )}
       <ListGroup>
+        <ParishTopicSwitch />
         <TopicSwitch
           topic="important"
           icon="megaphone"

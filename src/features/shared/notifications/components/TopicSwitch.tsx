@@ -10,6 +10,7 @@ import { setTopicEnabled, SUBSCRIPTION_SCOPE, useSubscriptionStore } from '../su
 interface TopicSwitchProps {
   topic: string;
   title: string;
+  subtitle?: string;
   icon: IconName;
 }
 

@@ -9,12 +9,12 @@ interface DraftState {
 }
 
 export const useDraftStore = createPersistedStore<DraftState>(
-  { name: 'announcementDrafts', version: 1 },
+  { name: 'clergyDrafts', version: 1 },
   () => ({ drafts: {} }),
 );
 
-export function getDraftKey(clergyId: number, sunday: string): string {
-  return `${clergyId}/${sunday}`;
+export function getDraftKey(clergyId: number, name: string): string {
+  return `${clergyId}/${name}`;
 }
 
 /** Returns the other drafts that are within the retention period. */

@@ -1,0 +1,2 @@
+export { PasteButton } from './components/PasteButton';
+export { useDraft } from './hooks/useDraft';

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { ConfirmSheet, LabeledButton, type LabeledButtonProps } from '@/components';
+
+interface ConfirmButtonProps extends Omit<LabeledButtonProps, 'onPress'> {
+  title: string;
+  message: string;
+  onConfirm: () => void;
+}
+
+/** A button for a destructive action, which asks first. */
+export function ConfirmButton({ title, message, onConfirm, ...buttonProps }: ConfirmButtonProps) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <LabeledButton
+        variant="outlined"
+        size="small"
+        onPress={() => setIsOpen(true)}
+        {...buttonProps}
+      />
+      <ConfirmSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={title}
+        message={message}
+        confirmLabel={buttonProps.label}
+        onConfirm={onConfirm}
+      />
+    </>
+  );
+}

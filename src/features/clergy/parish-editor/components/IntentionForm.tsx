@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DateStepper, ScreenScroll, TextField } from '@/components';
+import { formatTime } from '@/i18n/format';
+import {
+  createIntention,
+  deleteIntention,
+  updateIntention,
+  type Intention,
+} from '@/services/api/generated';
+
+import { useParishMutation } from '../hooks/useParishMutation';
+import { findTimeError, parseTimeInput } from '../timeInput';
+import { ConfirmButton } from './ConfirmButton';
+import { FormExitGuard } from './FormExitGuard';
+import { PublicNamesNote } from './PublicNamesNote';
+import { SaveFooter } from './SaveFooter';
+import { TimeField } from './TimeField';
+
+const MAX_INTENTION_LENGTH = 1000;
+
+interface IntentionFormProps {
+  parishId: number;
+  initialDate: string;
+  /** Absent for a new intention. It is read once, so a refetch does not reset the form. */
+  initialIntention?: Intention;
+}
+
+export function IntentionForm({ parishId, initialDate, initialIntention }: IntentionFormProps) {
+  const { t } = useTranslation();
+  const mutation = useParishMutation({ hasInlineError: true });
+  const [intention] = useState(initialIntention);
+  const initialValues = {
+    date: intention?.date ?? initialDate,
+    time: formatTime(intention?.time ?? ''),
+    text: intention?.text ?? '',
+  };
+  const [values, setValues] = useState(initialValues);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const timeError = findTimeError(values.time);
+  const textError = values.text.trim() ? undefined : t('parishEditor.intentions.textRequired');
+
+  const saveIntention = () => {
+    setIsSubmitted(true);
+    const time = parseTimeInput(values.time);
+    if (!time || timeError || textError) return;
+    mutation.mutate({
+      request: (options) =>
+        intention
+          ? updateIntention(parishId, intention.id, { ...values, time }, options)
+          : createIntention(parishId, { ...values, time }, options),
+      successMessage: t('parishEditor.intentions.saved'),
+    });
+  };
+
+  return (
+    <>
+      <ScreenScroll isForm>
+        <DateStepper date={values.date} onChange={(date) => setValues({ ...values, date })} />
+        <TimeField
+          label={t('parishEditor.time.label')}
+          value={values.time}
+          error={isSubmitted ? timeError : undefined}
+          onChange={(time) => setValues({ ...values, time })}
+        />
+        <TextField
+          label={t('parishEditor.intentions.text')}
+          multiline
+          maxLength={MAX_INTENTION_LENGTH}
+          value={values.text}
+          error={isSubmitted ? textError : undefined}
+          onChangeText={(text) => setValues({ ...values, text })}
+        />
+        <PublicNamesNote />
+        {intention && (
+          <ConfirmButton
+            variant="destructive"
+            icon="trash"
+            label={t('parishEditor.intentions.delete')}
+            title={t('parishEditor.intentions.deleteTitle')}
+            message={intention.text}
+            disabled={mutation.isPending}
+            onConfirm={() =>
+              mutation.mutate({
+                request: (options) => deleteIntention(parishId, intention.id, options),
+                successMessage: t('parishEditor.intentions.deleted'),
+              })
+            }
+          />
+        )}
+      </ScreenScroll>
+      <SaveFooter
+        mutation={mutation}
+        label={t('parishEditor.intentions.save')}
+        onPress={saveIntention}
+      />
+      <FormExitGuard
+        isDirty={JSON.stringify(values) !== JSON.stringify(initialValues)}
+        isSaved={mutation.isSuccess}
+      />
+    </>
+  );
+}

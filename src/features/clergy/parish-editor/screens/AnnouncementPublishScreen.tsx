@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  LabeledButton,
+  MessageBanner,
+  Screen,
+  ScreenHeader,
+  ScreenScroll,
+  useQueryContent,
+} from '@/components';
+import { hasPlaceholder, useAnnouncementText } from '@/features/clergy/announcement-helper';
+import { AnnouncementText } from '@/features/faithful/my-parish';
+import { publishAnnouncement } from '@/services/api/generated';
+import type { ClergyScreenProps } from '@/types/routes/clergy';
+
+import { SaveFooter } from '../components/SaveFooter';
+import { useParishMutation } from '../hooks/useParishMutation';
+
+function getPublishState(text: string, publishedBody: string | null | undefined) {
+  if (!text.trim()) return 'empty';
+  if (hasPlaceholder(text)) return 'placeholder';
+  return publishedBody ? 'correction' : 'new';
+}
+
+export function AnnouncementPublishScreen({
+  navigation,
+  route,
+}: ClergyScreenProps<'AnnouncementPublish'>) {
+  const { t } = useTranslation();
+  const { parishId, sunday } = route.params;
+  const { text = '', draft, query } = useAnnouncementText(sunday);
+  const { data: template, fallback } = useQueryContent({ query });
+  const mutation = useParishMutation({ hasInlineError: true });
+  const state = getPublishState(text, template?.publishedBody);
+  const isPublishable = state === 'new' || state === 'correction';
+
+  const publishText = () =>
+    mutation.mutate(
+      {
+        request: (options) => publishAnnouncement(parishId, sunday, { body: text }, options),
+        successMessage: t('parishEditor.announcements.saved'),
+      },
+      {
+        onSuccess: () => {
+          navigation.popTo('ParishEditor', { parishId, tab: 'announcements' });
+          draft.discardText();
+        },
+      },
+    );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('parishEditor.preview.title')}
+        trailing={
+          <LabeledButton
+            variant="surface"
+            size="pill"
+            label={t('clergy.announcements.edit')}
+            disabled={mutation.isPending}
+            onPress={() => navigation.navigate('AnnouncementEditor', { sunday })}
+          />
+        }
+      />
+      <ScreenScroll>
+        {fallback ?? (
+          <>
+            <MessageBanner
+              tone={isPublishable ? 'info' : 'warning'}
+              icon={isPublishable ? 'eye' : undefined}
+              title={t(`parishEditor.announcements.states.${state}.title`)}
+              message={t(`parishEditor.announcements.states.${state}.message`)}
+            />
+            <AnnouncementText weekOf={sunday} body={text} />
+          </>
+        )}
+      </ScreenScroll>
+      {template && (
+        <SaveFooter
+          mutation={mutation}
+          icon="megaphone"
+          label={t('parishEditor.announcements.publish')}
+          disabled={!isPublishable}
+          onPress={publishText}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScreenHeader, ScreenScroll } from '@/components';
+import { combineQueries } from '@/features/faithful/parishes';
+import { useRouteDate } from '@/hooks/useRouteDate';
+import { getDayHours } from '@/services/api/generated';
+import { usePrivateQuery } from '@/services/session/privateRequests';
+import type { ClergyScreenProps } from '@/types/routes/clergy';
+
+import { DayHoursForm } from '../components/DayHoursForm';
+import { PARISH_EDITOR_KEY, useEditableParishQuery } from '../hooks/useEditableParish';
+import { useEditorContent } from '../hooks/useEditorContent';
+import { useParishMutation } from '../hooks/useParishMutation';
+
+export function DayHoursScreen({ route }: ClergyScreenProps<'DayHours'>) {
+  const { t } = useTranslation();
+  const { parishId } = route.params;
+  const date = useRouteDate(route.params.date);
+  const mutation = useParishMutation({ hasInlineError: true });
+  const parishQuery = useEditableParishQuery(parishId);
+  const dayQuery = usePrivateQuery([PARISH_EDITOR_KEY, parishId, 'hours', date], (options) =>
+    getDayHours(parishId, date, options),
+  );
+  const [parish, day] = [parishQuery.data?.parish, dayQuery.data];
+  const { data: formProps, fallback } = useEditorContent({
+    query: combineQueries([parishQuery, dayQuery], parish && day && { parish, day }),
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('parishEditor.hours.title')} />
+      {formProps ? (
+        // The key restarts a form that opened on cached hours which have changed since.
+        <DayHoursForm key={JSON.stringify(day)} mutation={mutation} {...formProps} />
+      ) : (
+        <ScreenScroll>{fallback}</ScreenScroll>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,119 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { apiMock } from '@test/apiMock';
+import { setNow } from '@test/clock';
+import {
+  createDayHours,
+  createDayTime,
+  listPutBodies,
+  mockEditorApi,
+} from '@test/factories/parishEditor';
+import { pressButton } from '@test/interactions';
+import { renderScreen } from '@test/renderScreen';
+
+import { DayHoursScreen } from './DayHoursScreen';
+import { ParishEditorScreen } from './ParishEditorScreen';
+
+const GOOD_FRIDAY = {
+  date: '2027-03-26',
+  times: [],
+  properLiturgy: { name: 'Liturgia Męki Pańskiej', kind: 'liturgy', time: null },
+};
+
+async function renderHoursTab(overrides) {
+  mockEditorApi({ days: [createDayHours(overrides)] });
+  await renderScreen(ParishEditorScreen, { params: { parishId: 1, tab: 'hours' } });
+  await screen.findByText('Feasts and changes');
+}
+
+async function renderDayForm(overrides) {
+  const day = createDayHours(overrides);
+  mockEditorApi({ days: [day] });
+  apiMock.onPut(`/parishes/1/hours/${day.date}`).reply(204);
+  await renderScreen(DayHoursScreen, { params: { parishId: 1, date: day.date } });
+}
+
+async function waitForSavedTimes() {
+  await screen.findByText('Change saved');
+  return listPutBodies()[0].times;
+}
+
+beforeEach(() => setNow('2027-02-03T15:20:00Z'));
+
+test('one tap confirms a feast', async () => {
+  apiMock.onPost('/parishes/1/hours/2027-02-10/confirm').reply(204);
+  await renderHoursTab();
+  mockEditorApi({ days: [createDayHours({ hasOverride: true })] });
+
+  await pressButton('Confirm: Wednesday, 10 February');
+
+  expect(await screen.findByText('Hours confirmed')).toBeOnTheScreen();
+});
+
+test('a failed confirmation is shown', async () => {
+  apiMock.onPost().networkError();
+  await renderHoursTab();
+
+  await pressButton(/^Confirm/);
+
+  expect(await screen.findByText(/^Could not send/)).toBeOnTheScreen();
+});
+
+test('a feast without hours cannot be confirmed', async () => {
+  await renderHoursTab(GOOD_FRIDAY);
+
+  expect(screen.queryByRole('button', { name: /^Confirm/ })).toBeNull();
+});
+
+test('Good Friday needs only the time of its liturgy', async () => {
+  await renderDayForm(GOOD_FRIDAY);
+
+  await fireEvent.changeText(await screen.findByLabelText('Time'), '1730');
+  await pressButton('Save hours');
+
+  expect(await waitForSavedTimes()).toMatchObject([{ kind: 'liturgy', time: '17:30' }]);
+});
+
+test('Midnight Mass is added in one tap', async () => {
+  await renderDayForm({
+    date: '2027-12-24',
+    properLiturgy: { name: 'Pasterka', kind: 'mass', time: '24:00' },
+  });
+
+  await pressButton('Add: Pasterka');
+  await pressButton('Save hours');
+
+  expect(await waitForSavedTimes()).toMatchObject([
+    { time: '18:00' },
+    { time: '24:00', note: 'Pasterka' },
+  ]);
+});
+
+test('one Mass can be removed', async () => {
+  await renderDayForm({ times: [createDayTime({ time: '07:00' }), createDayTime()] });
+
+  await pressButton(/^7:00/);
+  await pressButton('Remove: Mass 7:00');
+  await pressButton('Save hours');
+
+  expect(await waitForSavedTimes()).toMatchObject([{ time: '18:00' }]);
+});
+
+test('cancelling the Masses keeps confession', async () => {
+  await renderDayForm({ times: [createDayTime(), createDayTime({ kind: 'confession' })] });
+
+  await pressButton('Cancel all Masses');
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Cancel all Masses' }).at(-1));
+
+  expect(await waitForSavedTimes()).toMatchObject([{ kind: 'confession' }]);
+});
+
+test('a repeated time shows its error', async () => {
+  await renderDayForm();
+
+  await pressButton(/^Add a\stime/);
+  await fireEvent.changeText(screen.getByLabelText('Time'), '18');
+  await pressButton('Save hours');
+
+  expect(await screen.findByText('This time is already on the list.')).toBeOnTheScreen();
+});
