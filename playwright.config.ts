@@ -48,6 +48,12 @@ export default defineConfig({
     { name: 'acceptance', testDir: 'e2e/acceptance', use: { locale: 'en-GB' } },
     createScreenProject('regular-text', 1),
     createScreenProject('large-text', 2),
+    {
+      name: 'screens-admin',
+      testDir: 'e2e/admin-screens',
+      fullyParallel: true,
+      use: { locale: 'pl-PL' },
+    },
   ],
   webServer: [
     {
