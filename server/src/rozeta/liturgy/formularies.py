@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from itertools import groupby
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session, joinedload
 
 from rozeta.core.storage import get_media_url
 from rozeta.liturgical_calendar.types import CalendarDay, Rank
@@ -27,10 +27,10 @@ class Lectionary:
             select(ReadingSet)
             .where(ReadingSet.celebration_id.in_(list_celebration_ids(days)))
             .order_by(ReadingSet.sunday_cycle.nulls_last(), ReadingSet.weekday_cycle.nulls_last())
-            .options(selectinload(ReadingSet.readings))
+            .options(joinedload(ReadingSet.readings))
         )
         self._sets = defaultdict[tuple[str, MassType], list[ReadingSet]](list)
-        for reading_set in session.scalars(query):
+        for reading_set in session.scalars(query).unique():
             self._sets[reading_set.celebration_id, reading_set.mass_type].append(reading_set)
 
     def find_sets(self, mass: Mass, day: CalendarDay) -> list[ReadingSet]:
