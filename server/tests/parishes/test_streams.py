@@ -9,7 +9,7 @@ from rozeta.core.revisions import read_revisions
 from rozeta.parishes.overrides import OverrideTimeInput, replace_day_override
 from rozeta.parishes.streams import list_streams, set_stream_override
 from rozeta.parishes.types import Period
-from tests.factories.parishes import MassTimeFactory
+from tests.factories.parishes import MassTimeFactory, ParishFactory
 
 
 def is_live_at(session, instant):
@@ -111,3 +111,11 @@ def test_new_mass_time_changes_the_streams_revision(session, add_mass):
     add_mass()
 
     assert read_revisions(session)[PublicResource.STREAMS] == previous_revision + 1
+
+
+def test_streams_can_be_limited_to_one_parish(session):
+    parish, _ = ParishFactory.create_batch(2, stream_url="https://tv.example.org")
+
+    streams = list_streams(session, now=get_now(), parish_id=parish.id)
+
+    assert [stream.parish_id for stream in streams] == [parish.id]

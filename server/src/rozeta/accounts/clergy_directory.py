@@ -17,7 +17,7 @@ router = APIRouter(route_class=CachedRoute)
 
 def convert_contact(record: Clergy, *, is_authenticated: bool) -> schemas.Clergy:
     private_fields = {"phone": record.phone, "email": record.email} if is_authenticated else {}
-    return schemas.Clergy(**dict(convert_clergy(record)), **private_fields)
+    return schemas.Clergy(**convert_clergy(record).model_dump(), **private_fields)
 
 
 # The empty security requirement marks the token as optional.

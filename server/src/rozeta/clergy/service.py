@@ -7,11 +7,14 @@ from rozeta.clergy import schemas
 from rozeta.clergy.models import Clergy
 from rozeta.clergy.types import ClergyRole
 from rozeta.core.storage import get_media_url
+from rozeta.parishes.models import Parish
 
 
 def load_clergy(session: Session) -> Sequence[Clergy]:
-    """Return the bishops, then the priests, each with its parish loaded."""
-    query = select(Clergy).options(joinedload(Clergy.parish))
+    """Return the bishops, then the priests, each with the identifying columns of its parish."""
+    query = select(Clergy).options(
+        joinedload(Clergy.parish).load_only(Parish.external_id, Parish.name, Parish.town)
+    )
     return session.scalars(query.order_by(Clergy.role != ClergyRole.BISHOP, Clergy.id)).all()
 
 

@@ -58,7 +58,8 @@ def list_parishes(
     )
     if parish_id is not None:
         query = query.filter_by(id=parish_id)
-    live_ids = {item.parish_id for item in list_streams(session, now=now) if item.stream_live_now}
+    streams = list_streams(session, now=now, parish_id=parish_id)
+    live_ids = {item.parish_id for item in streams if item.stream_live_now}
     return [
         convert_parish(parish, is_live=parish.id in live_ids)
         for parish in session.scalars(query.order_by(Parish.id))
@@ -82,11 +83,16 @@ def lock_parish(session: Session, *, parish_id: int) -> None:
 def list_mass_times(
     session: Session, *, parish_id: int | None, kind: ServiceKind
 ) -> list[schemas.MassTime]:
-    query = select(MassTime).filter_by(kind=kind)
+    # Plain columns load several times faster than ORM records.
+    names = tuple(schemas.MassTime.model_fields)
+    query = select(*(getattr(MassTime, name) for name in names)).filter_by(kind=kind)
     if parish_id is not None:
         query = query.filter_by(parish_id=parish_id)
     query = query.order_by(MassTime.parish_id, MassTime.weekday, MassTime.time, MassTime.id)
-    return [schemas.MassTime.model_validate(record) for record in session.scalars(query)]
+    return [
+        schemas.MassTime.model_validate(dict(zip(names, row, strict=True)))
+        for row in session.execute(query)
+    ]
 
 
 def validate_church(*, church: Church) -> None:

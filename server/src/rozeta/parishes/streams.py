@@ -56,9 +56,11 @@ def get_sort_key(stream: Stream) -> tuple[bool, datetime]:
     return not stream.stream_live_now, get_start_instant(day, time)
 
 
-def list_streams(session: Session, *, now: datetime) -> list[Stream]:
+def list_streams(session: Session, *, now: datetime, parish_id: int | None = None) -> list[Stream]:
     """Return every parish that has a stream: live ones first, then by the next streamed Mass."""
     query = select(Parish).where(Parish.stream_url.is_not(None)).order_by(Parish.id)
+    if parish_id is not None:
+        query = query.filter_by(id=parish_id)
     parishes = session.scalars(query).all()
     today = now.astimezone(WARSAW).date()
     schedule = resolve_mass_occurrences(
