@@ -4,6 +4,7 @@ from sqlalchemy import select
 from rozeta.imports.table import normalize_header
 from rozeta.liturgy.catalogue import get_celebration_names
 from rozeta.liturgy.models import Reading
+from tests.factories.liturgy import ReadingSetFactory
 
 HEADER = "celebration,sunday_cycle,weekday_cycle,section_index,kind,reference,text\n"
 GOSPEL_ROW = 'ordinary_4_wednesday,,I,4,gospel,"Mk 6, 1-6",Tekst\n'
@@ -84,3 +85,30 @@ def test_celebration_names_are_unique(session):
     names = get_celebration_names(session).values()
 
     assert len({normalize_header(name) for name in names}) == len(names)
+
+
+def test_renumbered_gospel_replaces_the_stored_one(import_readings, session):
+    import_readings(HEADER + GOSPEL_ROW)
+
+    import_readings(HEADER + "ordinary_4_wednesday,,I,3,gospel,Mk 6,Nowy tekst\n")
+
+    assert list_texts(session) == ["Nowy tekst"]
+
+
+def test_second_psalm_keeps_the_first(import_readings, session):
+    import_readings(HEADER + "easter_vigil,,,2,psalm,Ps 104,Pierwszy\n")
+
+    import_readings(HEADER + "easter_vigil,,,4,psalm,Ps 16,Drugi\n")
+
+    assert sorted(list_texts(session)) == ["Drugi", "Pierwszy"]
+
+
+@pytest.mark.parametrize(("reference", "expected_count"), [("Mk 6", 0), ("Mk 7", 1)])
+def test_only_a_changed_reference_warns_about_the_recording(
+    import_readings, reference, expected_count
+):
+    ReadingSetFactory(gospel="Mk 6", audio_file_name="reading.mp3")
+
+    result = import_readings(HEADER + f"ordinary_4_wednesday,,,1,gospel,{reference},Tekst\n")
+
+    assert f"{expected_count} warnings" in result.output

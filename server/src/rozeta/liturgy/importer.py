@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, selectinload
 
 from rozeta.core.database import assign_fields
-from rozeta.core.errors import InvalidInputError
+from rozeta.core.errors import ConflictError, InvalidInputError
 from rozeta.imports.cells import IntegerCell, create_choice_validator
 from rozeta.imports.importer import Importer
 from rozeta.imports.report import ImportReport
@@ -58,12 +58,12 @@ def load_reading_sets(session: Session) -> dict[SetKey, ReadingSet]:
 
 def group_rows(
     rows: list[Row[ReadingRow]], names: dict[str, str], report: ImportReport
-) -> dict[SetKey, list[ReadingRow]]:
+) -> dict[SetKey, list[Row[ReadingRow]]]:
     """Group `rows` by reading set, and report unknown celebrations and repeated rows."""
     ids = {
         normalize_header(spelling): key for key, name in names.items() for spelling in (key, name)
     }
-    groups: dict[SetKey, list[ReadingRow]] = {}
+    groups: dict[SetKey, list[Row[ReadingRow]]] = {}
     row_numbers: dict[tuple[SetKey, int, int], int] = {}
     for row in rows:
         values = row.values
@@ -89,7 +89,7 @@ def group_rows(
             report.errors.append(row.create_issue(error))
         elif any(getattr(values, name) for name in TEXT_FIELDS):
             # A row without any text is an unfilled row of the template.
-            groups.setdefault(key, []).append(values)
+            groups.setdefault(key, []).append(row)
     return groups
 
 
@@ -109,6 +109,37 @@ def apply_reading(
     report.add_result(label, is_new=reading is None, is_changed=is_changed)
 
 
+def list_moved_readings(reading_set: ReadingSet, group: list[Row[ReadingRow]]) -> list[Reading]:
+    """Return the stored readings of a kind that `group` puts at another `section_index`."""
+    sections = {(row.values.kind, row.values.section_index) for row in group}
+    # Only a psalm occurs several times in one Mass.
+    kinds = {kind for kind, _ in sections} - {SectionKind.PSALM}
+    return [
+        reading
+        for reading in reading_set.readings
+        if reading.kind in kinds and (reading.kind, reading.section_index) not in sections
+    ]
+
+
+def apply_group(
+    reading_set: ReadingSet, group: list[Row[ReadingRow]], name: str, report: ImportReport
+) -> None:
+    stored_references = {reading.reference for reading in reading_set.readings}
+    for row in group:
+        label = f"{name}: {row.values.reference or SECTION_KIND_LABELS[row.values.kind]}"
+        apply_reading(reading_set, row.values, label, report)
+    for reading in list_moved_readings(reading_set, group):
+        reading_set.readings.remove(reading)
+        report.updated.append(f"{name}: usunięto zastąpioną część nr {reading.section_index}")
+    removed_references = stored_references - {item.reference for item in reading_set.readings}
+    if reading_set.audio_file_name and any(removed_references):
+        warning = ConflictError(
+            "A reference changed, so the stored recording may have another reading.",
+            polish="Zmieniły się sigla. Sprawdź, czy nagranie tej Mszy nadal pasuje do czytań.",
+        )
+        report.warnings.append(group[0].create_issue(warning))
+
+
 def apply_rows(session: Session, rows: ParsedRows[ReadingRow], report: ImportReport) -> None:
     names = get_celebration_names(session)
     reading_sets = load_reading_sets(session)
@@ -121,11 +152,7 @@ def apply_rows(session: Session, rows: ParsedRows[ReadingRow], report: ImportRep
             weekday_cycle=weekday_cycle,
             readings=[],
         )
-        for values in group:
-            label = (
-                f"{names[celebration_id]}: {values.reference or SECTION_KIND_LABELS[values.kind]}"
-            )
-            apply_reading(reading_set, values, label, report)
+        apply_group(reading_set, group, names[celebration_id], report)
         session.add(reading_set)
 
 
