@@ -5,6 +5,7 @@ import pytest
 
 from rozeta.events.service import delete_event, save_event
 from rozeta.news.service import delete_article, save_article
+from rozeta.notifications.delivery import dispatch_due_messages
 from tests.factories.news import ArticleFactory, EventFactory, PushDeviceFactory
 
 IN_ONE_HOUR = datetime(2027, 2, 3, 9, tzinfo=UTC)
@@ -124,5 +125,15 @@ def test_deleting_an_event_cancels_its_notification(session, deliver_to_topics):
     event = EventFactory.build(should_notify=True)
     save_event(session, event=event)
     delete_event(session, event=event)
+
+    assert deliver_to_topics() == []
+
+
+def test_withdrawing_an_article_stops_its_pending_deliveries(session, deliver_to_topics):
+    article = publish_article(session)
+    dispatch_due_messages(session)
+    session.commit()
+
+    delete_article(session, article=article)
 
     assert deliver_to_topics() == []

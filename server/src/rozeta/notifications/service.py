@@ -2,12 +2,13 @@ import re
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from rozeta.core.clock import get_now
-from rozeta.notifications.models import PushDevice, PushMessage
+from rozeta.core.outbox import DeliveryStatus
+from rozeta.notifications.models import PushDelivery, PushDevice, PushMessage
 from rozeta.notifications.types import Platform
 
 
@@ -61,10 +62,18 @@ def schedule_push(
 
 
 def cancel_push(session: Session, *, key: str) -> None:
-    """Remove the message with `key`, unless it is already dispatched."""
+    """Remove the message with `key` or, once it is dispatched, its pending deliveries."""
     session.execute(
         delete(PushMessage).where(PushMessage.key == key, PushMessage.dispatched_at.is_(None))
     )
+    pending_ids = (
+        select(PushDelivery.id)
+        .join(PushDelivery.message)
+        .where(PushMessage.key == key, PushDelivery.status == DeliveryStatus.PENDING)
+        # A locked row is being sent, and waiting for it would stall the editor's request.
+        .with_for_update(of=PushDelivery, skip_locked=True)
+    )
+    session.execute(delete(PushDelivery).where(PushDelivery.id.in_(pending_ids)))
 
 
 def cancel_push_by_prefix(session: Session, *, key_prefix: str) -> None:
