@@ -1,4 +1,5 @@
 import pytest
+import time_machine
 
 from tests.factories.curia import CashEntryFactory, NoticeFactory
 from tests.factories.news import ArticleFactory
@@ -46,3 +47,15 @@ def test_page_has_a_fixed_size(session, priest, priest_client, url, expected_ite
     session.commit()
 
     assert len(priest_client.get(url).json()["items"]) == expected_item_count
+
+
+@time_machine.travel("2027-02-03T08:00Z", tick=False)
+def test_31st_password_reset_in_a_minute_is_refused(client, settings):
+    settings.public_url = "https://rozeta.example.org"
+
+    statuses = [
+        client.post("/auth/password-reset", json={"login": f"user{index}"}).status_code
+        for index in range(31)
+    ]
+
+    assert statuses == [204] * 30 + [429]

@@ -7,7 +7,9 @@ from rozeta.accounts.schemas import ClergySession, Credentials, PasswordResetReq
 from rozeta.accounts.tokens import encode_token
 from rozeta.clergy.models import Clergy
 from rozeta.core.database import get_record
-from rozeta.core.dependencies import AppSettings, Database
+from rozeta.core.dependencies import AppSettings, Database, limit_rate
+
+MAX_RESETS_PER_MINUTE = 30
 
 router = APIRouter(tags=["accounts"], route_class=NoStoreRoute)
 router.include_router(password_page.router)
@@ -40,7 +42,9 @@ def revoke_session(database: Database, caller: CurrentCaller) -> None:
         sessions.revoke_session(session, session_id=caller.session_id)
 
 
-@router.post("/auth/password-reset", status_code=204)
+@router.post(
+    "/auth/password-reset", status_code=204, dependencies=[limit_rate(MAX_RESETS_PER_MINUTE)]
+)
 def request_password_reset(
     database: Database, settings: AppSettings, body: PasswordResetRequest
 ) -> None:
