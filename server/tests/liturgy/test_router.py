@@ -1,6 +1,7 @@
 from datetime import date
 
 import pytest
+import time_machine
 
 from rozeta.liturgy.models import PrimaryMass
 from tests.factories.liturgy import ReadingSetFactory, build_readings
@@ -186,3 +187,11 @@ def test_out_of_range_request_returns_422(client, url):
 )
 def test_unknown_id_returns_404(client, url):
     assert client.get(url).status_code == 404
+
+
+def test_cached_date_of_a_movable_celebration_expires_with_the_year(client):
+    with time_machine.travel("2027-12-31T12:00Z"):
+        client.get("/saints/mary_mother_church")
+
+    with time_machine.travel("2028-01-01T12:00Z"):
+        assert client.get("/saints/mary_mother_church").json()["feastDate"] == "06-05"

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
 
-from rozeta.core.cached_route import CachedRoute
+from rozeta.core.cached_route import CachedRoute, MinuteCachedRoute
 from rozeta.core.clock import iterate_dates
 from rozeta.core.dependencies import Database
 from rozeta.core.resources import PublicResource
@@ -22,6 +22,7 @@ MAX_DAY_COUNT = 366
 MAX_BUNDLE_COUNT = 30
 
 router = APIRouter(tags=["liturgy"], route_class=CachedRoute)
+clock_router = APIRouter(route_class=MinuteCachedRoute)
 
 
 @router.get("/days")
@@ -61,7 +62,8 @@ def get_formulary(database: Database, formulary_id: Annotated[str, Path(alias="i
         return service.get_formulary(session, formulary_id=formulary_id)
 
 
-@router.get("/saints/{id}")
+# The date of a movable celebration depends on the current year.
+@clock_router.get("/saints/{id}")
 def get_saint(database: Database, saint_id: Annotated[str, Path(alias="id")]) -> Saint:
     with database() as session:
         return saints.get_saint(session, saint_id=saint_id)
@@ -74,3 +76,6 @@ def list_reflections(database: Database, date: SupportedDate) -> ReflectionList:
             items=day_content.load_reflections(session, dates=[date])[date],
             updated_at=get_updated_at(session, PublicResource.LITURGY),
         )
+
+
+router.include_router(clock_router)
