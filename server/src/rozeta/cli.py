@@ -9,7 +9,6 @@ import uvicorn
 
 from rozeta.accounts.commands import commands as account_commands
 from rozeta.core.command_line import begin_command_session
-from rozeta.core.errors import DomainError
 from rozeta.guides.commands import commands as content_commands
 from rozeta.imports.importer import run_import
 from rozeta.migrations.runner import migrate_database
@@ -41,17 +40,14 @@ def import_file(
     """Import a table. Exits with 1 when errors prevent the import."""
     if kind not in IMPORTERS:
         raise typer.BadParameter(f"KIND {kind!r} is not one of: {', '.join(IMPORTERS)}.")
-    try:
-        with begin_command_session() as session:
-            report = run_import(
-                session,
-                importer=IMPORTERS[kind],
-                content=file.read_bytes(),
-                dry_run=dry_run,
-                skip_invalid=skip_invalid,
-            )
-    except DomainError as error:
-        raise SystemExit(f"error: {error.message}") from None
+    with begin_command_session() as session:
+        report = run_import(
+            session,
+            importer=IMPORTERS[kind],
+            content=file.read_bytes(),
+            dry_run=dry_run,
+            skip_invalid=skip_invalid,
+        )
     typer.echo("\n".join(report.format_lines()))
     if report.is_refused(skip_invalid=skip_invalid):
         raise typer.Exit(1)

@@ -1,6 +1,4 @@
 import sys
-from collections.abc import Iterator
-from contextlib import contextmanager
 from typing import Annotated
 
 import typer
@@ -12,7 +10,7 @@ from rozeta.accounts.models import Account, Role, normalize_login
 from rozeta.accounts.password_links import send_invitation
 from rozeta.clergy.models import Clergy
 from rozeta.core.command_line import begin_command_session
-from rozeta.core.errors import DomainError, NotFoundError
+from rozeta.core.errors import NotFoundError
 from rozeta.settings import Settings, load_settings
 
 commands = typer.Typer()
@@ -20,14 +18,6 @@ commands = typer.Typer()
 PasswordStdin = Annotated[
     bool, typer.Option("--password-stdin", help="Read the password from standard input.")
 ]
-
-
-@contextmanager
-def exit_on_domain_error() -> Iterator[None]:
-    try:
-        yield
-    except DomainError as error:
-        raise SystemExit(f"error: {error.message}") from None
 
 
 def read_password(*, from_stdin: bool) -> str:
@@ -66,7 +56,7 @@ def create_user(
     if invite and password_stdin:
         raise typer.BadParameter("--invite and --password-stdin are mutually exclusive.")
     password = None if invite else read_password(from_stdin=password_stdin)
-    with exit_on_domain_error(), begin_command_session() as session:
+    with begin_command_session() as session:
         clergy = None if clergy_id is None else get_clergy(session, identifier=clergy_id)
         account = service.create_account(
             session,
@@ -88,7 +78,7 @@ def set_password(
 ) -> None:
     """Replace an account's password, and end its sessions."""
     password = read_password(from_stdin=password_stdin)
-    with exit_on_domain_error(), begin_command_session() as session:
+    with begin_command_session() as session:
         account = session.scalar(select(Account).filter_by(login=normalize_login(login)))
         if account is None:
             raise NotFoundError(f"login {login!r} does not exist.")

@@ -19,7 +19,7 @@ from rozeta.core.text import fold_text, format_day_month
 from rozeta.imports.cells import create_choice_validator, parse_month
 from rozeta.imports.importer import Importer
 from rozeta.imports.report import ImportReport
-from rozeta.imports.rows import ParsedRows
+from rozeta.imports.rows import ParsedRows, require_unique_external_id
 from rozeta.parishes.models import Parish
 
 # A spreadsheet adds the current year to a day and month, so both forms allow one.
@@ -107,13 +107,7 @@ def apply_rows(session: Session, rows: ParsedRows[ClergyRow], report: ImportRepo
     row_numbers: dict[str, int] = {}
     for row in rows.valid:
         try:
-            first_number = row_numbers.setdefault(row.values.external_id, row.number)
-            if first_number != row.number:
-                raise InvalidInputError(
-                    f"Row {first_number} has the same external_id.",
-                    polish=f"Wiersz {first_number} ma ten sam identyfikator.",
-                    field="external_id",
-                )
+            require_unique_external_id(row, row_numbers)
             fields = get_clergy_fields(row.values, parish_ids)
         except InvalidInputError as error:
             report.errors.append(row.create_issue(error))

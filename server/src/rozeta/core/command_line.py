@@ -8,6 +8,7 @@ from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.orm import Session
 
 from rozeta.core.database import create_database_engine, create_session_factory
+from rozeta.core.errors import DomainError
 from rozeta.settings import Settings, load_settings
 
 
@@ -27,10 +28,12 @@ def exit_on_database_error() -> Iterator[None]:
 
 @contextmanager
 def begin_command_session() -> Iterator[Session]:
-    """Open one transaction on DATABASE_URL that commits when the block ends."""
+    """Open one transaction on DATABASE_URL that commits, or exits on a DomainError."""
     engine = create_database_engine(load_settings(Settings).database_url)
     try:
         with exit_on_database_error(), create_session_factory(engine).begin() as session:
             yield session
+    except DomainError as error:
+        raise SystemExit(f"error: {error.message}") from None
     finally:
         engine.dispose()

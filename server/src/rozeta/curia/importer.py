@@ -16,11 +16,8 @@ from rozeta.curia.money import convert_to_zloty, parse_grosze
 from rozeta.imports.cells import DateCell
 from rozeta.imports.importer import Importer
 from rozeta.imports.report import ImportReport
-from rozeta.imports.rows import ParsedRows
+from rozeta.imports.rows import ParsedRows, require_unique_external_id
 from rozeta.parishes.validation import validate_required_text
-
-# Exports name a priest without an external_id by this prefix and his id.
-RECORD_ID_PREFIX = "#"
 
 ExternalIdCell = Annotated[
     str, AfterValidator(partial(validate_required_text, field="external_id"))
@@ -36,10 +33,18 @@ class CashRow(BaseModel):
 
 
 def load_clergy_ids(session: Session) -> dict[str, int]:
-    return {
-        external_id or f"{RECORD_ID_PREFIX}{clergy_id}": clergy_id
-        for clergy_id, external_id in session.execute(select(Clergy.id, Clergy.external_id))
-    }
+    rows = session.execute(select(Clergy.external_id, Clergy.id))
+    return {row.external_id: row.id for row in rows}
+
+
+def get_clergy_id(external_id: str, clergy_ids: dict[str, int]) -> int:
+    if external_id not in clergy_ids:
+        raise InvalidInputError(
+            "No clergy record has this external_id.",
+            polish="Nie ma duchownego o takim identyfikatorze.",
+            field="clergy_external_id",
+        )
+    return clergy_ids[external_id]
 
 
 def load_entries(session: Session, *, external_ids: list[str]) -> dict[str, CashEntry]:
@@ -55,26 +60,13 @@ def apply_rows(session: Session, rows: ParsedRows[CashRow], report: ImportReport
     row_numbers: dict[str, int] = {}
     for row in rows.valid:
         values = row.values
-        first_number = row_numbers.setdefault(values.external_id, row.number)
-        if first_number != row.number:
-            error = InvalidInputError(
-                f"Row {first_number} has the same external_id.",
-                polish=f"Wiersz {first_number} ma ten sam identyfikator.",
-                field="external_id",
-            )
-            report.errors.append(row.create_issue(error))
-            continue
-        if values.clergy_external_id not in clergy_ids:
-            error = InvalidInputError(
-                "No clergy record has this external_id.",
-                polish="Nie ma duchownego o takim identyfikatorze.",
-                field="clergy_external_id",
-            )
-            report.errors.append(row.create_issue(error))
-            continue
-
         fields = values.model_dump(exclude={"clergy_external_id"})
-        fields["clergy_id"] = clergy_ids[values.clergy_external_id]
+        try:
+            require_unique_external_id(row, row_numbers)
+            fields["clergy_id"] = get_clergy_id(values.clergy_external_id, clergy_ids)
+        except InvalidInputError as error:
+            report.errors.append(row.create_issue(error))
+            continue
         entry = entries.get(values.external_id)
         if entry is None:
             session.add(CashEntry(**fields))

@@ -45,6 +45,17 @@ class ParsedRows(Generic[ValuesT]):
     invalid: list[RawRow]
 
 
+def require_unique_external_id(row: RawRow, row_numbers: dict[str, int]) -> None:
+    """Record the `external_id` of `row` in `row_numbers`, and raise when an earlier row has it."""
+    first_number = row_numbers.setdefault(row.cells["external_id"], row.number)
+    if first_number != row.number:
+        raise InvalidInputError(
+            f"Row {first_number} has the same external_id.",
+            polish=f"Wiersz {first_number} ma ten sam identyfikator.",
+            field="external_id",
+        )
+
+
 def get_column_labels(row_model: type[BaseModel]) -> dict[str, str]:
     return {name: field.title or name for name, field in row_model.model_fields.items()}
 

@@ -34,9 +34,6 @@ class ChangeDetector:
         if minute != self._minute:
             clock_state = await asyncio.to_thread(self._read_clock_state, minute)
         changes = find_differences(self._revisions, revisions)
-        if PublicResource.PARISHES in changes:
-            # Streams are derived from the parishes' schedules and overrides.
-            changes.add(PublicResource.STREAMS)
         changes |= find_differences(self._clock_state, clock_state)
         self._revisions, self._clock_state, self._minute = revisions, clock_state, minute
         return changes

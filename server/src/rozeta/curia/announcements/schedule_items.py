@@ -12,9 +12,10 @@ from sqlalchemy.orm import Session
 
 from rozeta.core.text import format_day_month
 from rozeta.curia.announcements.grammar import format_day, format_list, format_time, join_words
-from rozeta.liturgical_calendar.types import CalendarDay, Precedence
+from rozeta.liturgical_calendar.types import CalendarDay
 from rozeta.parishes.models import DayOverride
 from rozeta.parishes.occurrences import resolve_mass_occurrences
+from rozeta.parishes.recurrence import is_feast
 from rozeta.parishes.schemas import MassOccurrence, MassSchedule
 from rozeta.parishes.types import (
     CELEBRATION_KINDS,
@@ -25,7 +26,6 @@ from rozeta.parishes.types import (
 
 # With one week, the return to usual hours after a feast would also count as a change.
 BASELINE_OFFSETS = (timedelta(weeks=1), timedelta(weeks=2))
-DATES_WITH_OWN_HOURS = {(11, 2), (12, 24)}
 HOURS_PLACEHOLDER = "[uzupełnij godziny]"
 
 
@@ -39,13 +39,7 @@ def list_times(schedule: MassSchedule, day: date) -> list[tuple[str, str | None]
 
 def has_unusual_hours(schedule: MassSchedule, day: CalendarDay) -> bool:
     baselines = [list_times(schedule, day.date - offset) for offset in BASELINE_OFFSETS]
-    return (
-        day.celebration.is_obligation
-        or day.celebration.precedence == Precedence.TRIDUUM
-        or day.celebration.id == "ash_wednesday"
-        or (day.date.month, day.date.day) in DATES_WITH_OWN_HOURS
-        or list_times(schedule, day.date) not in baselines
-    )
+    return is_feast(day) or list_times(schedule, day.date) not in baselines
 
 
 def format_mass(mass: MassOccurrence) -> str:
