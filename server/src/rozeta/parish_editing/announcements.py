@@ -28,7 +28,7 @@ def publish_announcement(
     record = bulletin.publish_announcement(session, parish_id=parish_id, week_of=week_of, body=body)
     if previous_body is None:
         record_announcement_edit(session, editor, AuditAction.CREATE, record.week_of)
-        push.schedule_announcement_push(session, parish=editor.parish, sunday=record.week_of)
+        push.schedule_announcement_push(session, parish_id=parish_id, sunday=record.week_of)
     elif previous_body != record.body:
         record_announcement_edit(session, editor, AuditAction.UPDATE, record.week_of)
 

@@ -105,7 +105,7 @@ def track_hours_edit(session: Session, *, editor: ParishEditor, day: date) -> It
     parish_id = editor.parish.id
     lock_parish(session, parish_id=parish_id)
     previous_hours = get_day_hours(session, parish_id=parish_id, day=day)
-    with notify_on_hours_change(session, parish=editor.parish, day=day):
+    with notify_on_hours_change(session, parish_id=parish_id, day=day):
         yield
     hours = get_day_hours(session, parish_id=parish_id, day=day)
     if hours == previous_hours:

@@ -77,6 +77,9 @@
 .panel-grid {
   grid-template-columns: repeat(auto-fill, minmax(min(26rem, 100%), 1fr));
 }
+.panel-wide {
+  grid-column: 1 / -1;
+}
 .statistics {
   grid-template-columns: repeat(auto-fit, minmax(10rem, 1fr));
 }

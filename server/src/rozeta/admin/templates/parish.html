@@ -5,6 +5,7 @@
 {% block description %}{{ [parish.town, parish.address, parish.deanery and 'dekanat ' ~ parish.deanery, parish.phone] | select | join(' · ') }}{% endblock %}
 {% block actions %}
 <a class="btn" href="{{ build_url('/intentions/list', parish_id=parish.id) }}">Intencje</a>
+<a class="btn" href="{{ build_url('/paste-intentions', parish_id=parish.id) }}">Wklej intencje</a>
 <a class="btn" href="{{ build_url('/announcements/list', parish_id=parish.id) }}">Ogłoszenia</a>
 {{ render_form_link('/parishes/edit', 'Edytuj dane', class='btn btn-accent', pk=parish.id) }}
 {% endblock %}

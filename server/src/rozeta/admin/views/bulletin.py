@@ -16,6 +16,7 @@ from rozeta.admin.records.forms import Section
 from rozeta.admin.records.record_view import RecordView
 from rozeta.admin.views.parishes import PARISH_FIELD
 from rozeta.core.errors import ConflictError
+from rozeta.parish_editing.push import cancel_announcement_push, schedule_announcement_push
 from rozeta.parishes.bulletin import get_week_sunday, publish_announcement, withdraw_announcement
 from rozeta.parishes.models import Announcement, Intention, Parish
 from rozeta.parishes.service import lock_parish
@@ -87,9 +88,12 @@ class AnnouncementView(RecordView[Announcement]):
                 polish="Parafia ma już ogłoszenia na ten tydzień. Popraw istniejący wpis.",
                 field="week_of",
             )
+        if not record.id:
+            schedule_announcement_push(session, parish_id=parish_id, sunday=sunday)
         return publish_announcement(
             session, parish_id=parish_id, week_of=sunday, body=values["body"]
         )
 
     def delete_record(self, session: Session, record: Announcement) -> None:
         withdraw_announcement(session, parish_id=record.parish_id, week_of=record.week_of)
+        cancel_announcement_push(session, parish_id=record.parish_id, sunday=record.week_of)

@@ -19,7 +19,7 @@ from rozeta.admin.access import (
 )
 from rozeta.admin.page_view import PageView
 from rozeta.admin.transactions import run_in_transaction
-from rozeta.admin.views import attention
+from rozeta.admin.views import attention, feast_readiness
 from rozeta.core.clock import get_today
 from rozeta.diocese.models import DIOCESE_ID, Diocese
 from rozeta.liturgical_calendar.service import get_calendar_days
@@ -43,6 +43,7 @@ class Shortcut:
 
 
 CARDS = (
+    DashboardCard(EDITORS, feast_readiness.load_readiness_card, "cards/feast_readiness.html"),
     DashboardCard(EDITORS, attention.load_days_without_readings),
     DashboardCard(EDITORS, attention.load_unparsed_schedules),
     DashboardCard(EDITORS, attention.load_parishes_without_masses),

@@ -25,6 +25,7 @@ from rozeta.admin.views.parishes import PARISH_FIELD, get_parish_url
 from rozeta.core.errors import ConflictError
 from rozeta.core.text import format_day_month
 from rozeta.imports.cells import parse_date, parse_integer
+from rozeta.parish_editing.push import notify_on_hours_change, notify_on_weekly_change
 from rozeta.parishes import overrides
 from rozeta.parishes.models import DayOverride, MassTime, Parish, ScheduleCell, ServiceTime
 from rozeta.parishes.schemas import MassOccurrence
@@ -138,11 +139,16 @@ class MassTimeView(RecordView[MassTime]):
         )
 
     def save_record(self, session: Session, record: MassTime, values: Values) -> MassTime:
-        if record.id:
-            return super().save_record(session, record, values)
-        for weekday in values.pop("weekdays"):
-            record = super().save_record(session, MassTime(weekday=weekday), values)
-        return record
+        with notify_on_weekly_change(session, parish_id=values.get("parish_id", record.parish_id)):
+            if record.id:
+                return super().save_record(session, record, values)
+            for weekday in values.pop("weekdays"):
+                record = super().save_record(session, MassTime(weekday=weekday), values)
+            return record
+
+    def delete_record(self, session: Session, record: MassTime) -> None:
+        with notify_on_weekly_change(session, parish_id=record.parish_id):
+            session.delete(record)
 
     def store_record(self, session: Session, record: MassTime) -> None:
         validate_mass_time(session, mass_time=record)
@@ -207,10 +213,14 @@ class DayOverrideView(RecordView[DayOverride]):
                 field="date",
             )
         times = [overrides.OverrideTimeInput(**row) for row in values["times"]]
-        return overrides.replace_day_override(session, parish_id=parish_id, day=day, times=times)
+        with notify_on_hours_change(session, parish_id=parish_id, day=day):
+            return overrides.replace_day_override(
+                session, parish_id=parish_id, day=day, times=times
+            )
 
     def delete_record(self, session: Session, record: DayOverride) -> None:
-        overrides.delete_day_override(session, parish_id=record.parish_id, day=record.date)
+        with notify_on_hours_change(session, parish_id=record.parish_id, day=record.date):
+            overrides.delete_day_override(session, parish_id=record.parish_id, day=record.date)
 
 
 class ScheduleCellView(ListView[ScheduleCell]):
