@@ -27,7 +27,11 @@ const RAW_VALUE = /\b(?:[a-z]+_[a-z0-9_]+|None|True|False)\b|#\d+/g;
 
 async function capturePage(page, name) {
   await page.waitForLoadState();
-  await page.screenshot({ path: `screenshots/admin/${name}.png`, fullPage: true });
+  await page.screenshot({
+    path: `screenshots/admin/${name}.png`,
+    fullPage: true,
+    style: '.form-actions { position: static !important }',
+  });
   expect.soft((await page.locator('body').innerText()).match(RAW_VALUE), name).toBeNull();
   expect.soft(await findSeriousViolations(page), name).toEqual([]);
 }

@@ -1,5 +1,6 @@
 """Assembles starlette-admin."""
 
+import logging
 from dataclasses import replace
 from pathlib import Path
 
@@ -40,6 +41,8 @@ TEMPLATE_GLOBALS = {
 
 
 def create_admin(context: AppContext) -> BaseAdmin:
+    # Below this level, the library logs typed logins and search terms with client addresses.
+    logging.getLogger("starlette_admin").setLevel(logging.ERROR)
     secret_key = context.settings.secret_key.get_secret_value()
     admin = BaseAdmin(
         title="Rozeta",

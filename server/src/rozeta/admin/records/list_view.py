@@ -38,7 +38,7 @@ class Command:
 
 
 class ListView(RestrictedView, BaseModelView, Generic[ModelT]):
-    """A read-only list. `parents` are loaded with each row, and their columns can be searched."""
+    """A read-only list. Rows load `parents` and `children`, and a search joins `parents`."""
 
     model: type[ModelT]
     columns: Sequence[Column] = ()
@@ -58,6 +58,7 @@ class ListView(RestrictedView, BaseModelView, Generic[ModelT]):
         mapper = inspect(self.model)
         self.primary_key = mapper.primary_key[0]
         self.pk_attr = self.primary_key.name
+        self.load_options = list(map(selectinload, (*self.parents, *self.children)))
         self.fields = self.columns
         self.sortable_fields = [
             column.name
@@ -129,7 +130,7 @@ class ListView(RestrictedView, BaseModelView, Generic[ModelT]):
         query = (
             select(self.model)
             .where(self.primary_key == key)
-            .options(*map(selectinload, (*self.parents, *self.children)))
+            .options(*self.load_options)
             .execution_options(populate_existing=True)
         )
         record = session.scalar(query.with_for_update(key_share=True) if for_update else query)
@@ -148,7 +149,7 @@ class ListView(RestrictedView, BaseModelView, Generic[ModelT]):
     ) -> Sequence[ModelT]:
         def load_page(session: Session, clauses: list[Clause]) -> Sequence[ModelT]:
             query = self.build_query(session, clauses, q or "").order_by(*self.build_order(request))
-            query = query.options(*map(selectinload, self.parents))
+            query = query.options(*self.load_options)
             return session.scalars(query.offset(skip).limit(limit)).all()
 
         return await run_in_transaction(request, load_page, await self.parse_filters(request))

@@ -55,6 +55,10 @@ class RecordView(ListView[ModelT]):
     def list_dependents(self, session: Session, record: ModelT) -> list[Dependent]:
         return list_dependents(session, record)
 
+    def get_creation_label(self, session: Session, record: ModelT) -> str:
+        """Override it where one form creates several rows, of which `record` is only one."""
+        return self.get_record_label(session, record)
+
     def get_creation_url(self, request: Request) -> str:
         """The list's filters prefill the form, which then returns to the list."""
         names = (item.field.name for item in self.filters)
@@ -85,11 +89,12 @@ class RecordView(ListView[ModelT]):
         self, session: Session, request: Request, record: ModelT, stored: Values
     ) -> None:
         """`stored` holds the values before the save, and is empty for a new record."""
-        subject = self.get_audit_subject(session, record)
         values = self.read_values(record)
         if not stored:
+            subject = f"{self.menu_label}: {self.get_creation_label(session, record)}"
             audit_request(session, request, AuditAction.CREATE, subject)
         elif values != stored:
+            subject = self.get_audit_subject(session, record)
             fields = self.list_form_fields(is_new=False)
             labels = [field.label for field in fields if values[field.name] != stored[field.name]]
             audit_request(session, request, AuditAction.UPDATE, subject, join_labels(*labels))
@@ -159,7 +164,9 @@ class RecordView(ListView[ModelT]):
         return len(pks)
 
     async def repr(self, obj: ModelT, request: Request) -> str:
-        return truncate_text(await run_in_transaction(request, self.get_record_label, obj))
+        is_new = request.state.action == RequestAction.CREATE
+        get_label = self.get_creation_label if is_new else self.get_record_label
+        return truncate_text(await run_in_transaction(request, get_label, obj))
 
     async def serialize(
         self,

@@ -41,7 +41,7 @@ class RecordRoutes(PageView):
             raise ForbiddenError(f"View {view.key!r} allows no deletion.")
         record_id = request.query_params.get("pk", "")
         record = await view.find_by_pk(request, record_id)
-        label = await view.repr(record, request)
+        label = await run_in_transaction(request, view.get_record_label, record)
         error_message = None
         if request.method == "POST":
             try:

@@ -27,6 +27,7 @@
   border: 2px solid var(--danger);
 }
 .form-check-input {
+  --tblr-border-radius: 0.25rem;
   border-color: var(--control-line);
 }
 .field-error {
@@ -81,6 +82,33 @@ html {
   margin-top: 1.6875rem;
 }
 
+.file-picker {
+  position: relative;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 0.625rem;
+  padding: 1rem;
+  border: 1px dashed var(--control-line);
+  border-radius: 0.625rem;
+  background: var(--cream-light);
+  font-weight: 500;
+  overflow-wrap: anywhere;
+}
+.file-picker:is(:hover, :focus-within) {
+  border-color: var(--navy);
+  box-shadow: var(--focus-ring);
+}
+.file-picker input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
+  cursor: pointer;
+}
+.file-picker span:empty::before {
+  content: attr(data-prompt);
+}
 .stored-files {
   display: flex;
   flex-wrap: wrap;
@@ -141,7 +169,7 @@ html {
 }
 .select2-container--default .select2-selection--single .select2-selection__clear {
   width: 1.5rem;
-  margin-right: 1.5rem;
+  margin-right: 2.125rem;
 }
 .select2-container--default .select2-selection--single .select2-selection__placeholder {
   color: var(--muted);
@@ -159,6 +187,20 @@ html {
 }
 .select2-results__option {
   padding: 0.5rem 1rem;
+}
+.select2-container--default
+  .select2-selection--single
+  .select2-selection__arrow.select2-selection__arrow
+  b {
+  width: 7px;
+  height: 7px;
+  margin: -5px 0 0 -17px;
+  border: solid var(--control-line);
+  border-width: 0 1.5px 1.5px 0;
+  rotate: 45deg;
+}
+.flatpickr-day:is(.prevMonthDay, .nextMonthDay) {
+  color: #6f7480;
 }
 .flatpickr-day.selected,
 .flatpickr-day.selected:hover {

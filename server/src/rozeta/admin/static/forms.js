@@ -67,6 +67,7 @@ function initializeLookup(select) {
   $(select)
     .select2({
       width: '100%',
+      allowClear: !select.multiple,
       language: LOOKUP_MESSAGES,
       ajax: {
         url: lookupUrl,
@@ -117,7 +118,9 @@ document.addEventListener('click', ({ target }) => {
 
 document.addEventListener('input', ({ target }) => {
   markUnsaved(target);
-  if (target.type === 'file' && target.dataset.maxBytes) {
+  if (target.matches('.file-picker input')) {
+    const fileNames = Array.from(target.files, (file) => file.name);
+    target.parentElement.querySelector('span').textContent = fileNames.join(', ');
     target.setCustomValidity(getFileSizeError(target));
     target.reportValidity();
   }

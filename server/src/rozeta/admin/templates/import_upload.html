@@ -1,5 +1,5 @@
 {% extends "layout.html" %}
-{% from "macros.html" import render_icon %}
+{% from "macros.html" import render_file_picker, render_icon %}
 {% block title %}Import: {{ importer.label }}{% endblock %}
 {% block description %}{{ kind.description }}{% endblock %}
 {% block content %}
@@ -24,7 +24,7 @@
   <h2>2. Sprawdź, co się zmieni</h2>
   <p class="hint mb-3">Najpierw zobaczysz podgląd. Dane zmienią się dopiero po jego zatwierdzeniu.</p>
   <label class="form-label" for="file">Plik XLSX albo CSV, do {{ max_bytes // 2**20 }} MB</label>
-  <input id="file" name="file" type="file" class="form-control mb-3" accept=".xlsx,.csv,.tsv,.txt" data-max-bytes="{{ max_bytes }}" required />
-  <button class="btn btn-accent">Pokaż podgląd</button>
+  {{ render_file_picker({'id': 'file', 'name': 'file', 'accept': '.xlsx,.csv,.tsv,.txt', 'data-max-bytes': max_bytes, 'required': ''}) }}
+  <button class="btn btn-accent mt-3">Pokaż podgląd</button>
 </form>
 {% endblock %}

@@ -27,3 +27,11 @@
 {% macro render_form_link(path, label, class='btn btn-sm') %}
 <a class="{{ class }}" href="{{ build_url(path, _origin=get_relative_url(request), **kwargs) }}">{{ label }}</a>
 {% endmacro %}
+
+{# The browser's own control is transparent, because its text follows the browser's language. #}
+{% macro render_file_picker(attributes) %}
+<div class="file-picker">
+  <input type="file" {{ attributes | xmlattr }} title="" />
+  {{ render_icon('upload') }}<span aria-hidden="true" data-prompt="Wybierz plik albo przeciągnij go tutaj"></span>
+</div>
+{% endmacro %}

@@ -43,7 +43,7 @@
         {% for override in page.overrides %}
         <li>
           {{ render_form_link('/overrides/edit', format_weekday_date(override.date) ~ ' ' ~ override.date.year, class='text-nowrap', pk=override.id) }}
-          <span>{% for record in override.times %}{{ format_time_range(record) }}{{ ', ' if not loop.last }}{% else %}Nie ma Mszy Świętej{% endfor %}</span>
+          <span>{{ describe_override(override) }}</span>
         </li>
         {% else %}<li class="hint">Nie ma zaplanowanych zmian.</li>{% endfor %}
       </ul>

@@ -7,16 +7,17 @@ from datetime import timedelta
 from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session, joinedload
 
-from rozeta.admin.formatting import format_value, format_weekday_date
+from rozeta.admin.formatting import format_money, format_value, format_weekday_date
 from rozeta.admin.records.columns import get_parish_label
 from rozeta.admin.urls import build_url
 from rozeta.admin.views.curia import build_obligation_state_clause
 from rozeta.admin.views.outbox import is_mail_undelivered, is_push_undelivered
 from rozeta.admin.views.parishes import HAS_MASS_TIMES, get_parish_url
+from rozeta.clergy.models import Clergy
 from rozeta.core.clock import get_today, iterate_dates
 from rozeta.core.database import ModelT
 from rozeta.core.outbox import OutboxMail
-from rozeta.curia.models import Obligation
+from rozeta.curia.models import CashEntry, Obligation
 from rozeta.curia.types import ObligationState
 from rozeta.liturgy.schemas import DayBundle
 from rozeta.liturgy.service import list_day_bundles
@@ -130,6 +131,22 @@ def load_overdue_obligations(session: Session) -> AttentionCard:
         findings,
         build_url("/obligations/list", state=ObligationState.OVERDUE),
     )
+
+
+def load_negative_balances(session: Session) -> AttentionCard:
+    balance = func.sum(CashEntry.amount)
+    query = (
+        select(Clergy.id, Clergy.name, balance)
+        .join_from(CashEntry, Clergy)
+        .group_by(Clergy.id)
+        .having(balance < 0)
+        .order_by(balance)
+    )
+    items = [
+        Item(name, format_money(int(amount)), build_url("/cash/list", clergy_id=clergy_id))
+        for clergy_id, name, amount in session.execute(query)
+    ]
+    return AttentionCard("Ujemne salda", "Nikt nie ma niedopłaty.", Findings(items, len(items)))
 
 
 def load_undelivered_push(session: Session) -> AttentionCard:

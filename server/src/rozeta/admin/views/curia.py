@@ -1,6 +1,6 @@
 from dataclasses import replace
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import Session
 
 from rozeta.admin import lookups
@@ -106,6 +106,15 @@ class ObligationView(RecordView[Obligation]):
             description="Wybory się sumują. Każdy ksiądz dostanie osobny wpis.",
         ),
     )
+
+    def get_record_label(self, session: Session, record: Obligation) -> str:
+        return f"{record.title} ({record.clergy.name})"
+
+    def get_creation_label(self, session: Session, record: Obligation) -> str:
+        query = select(func.count(Obligation.id)).filter_by(
+            title=record.title, due_date=record.due_date
+        )
+        return f"{record.title} (liczba duchownych: {session.scalar(query)})"
 
     def save_record(self, session: Session, record: Obligation, values: Values) -> Obligation:
         if record.id:

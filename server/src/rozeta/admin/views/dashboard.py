@@ -48,6 +48,7 @@ CARDS = (
     DashboardCard(EDITORS, attention.load_unparsed_schedules),
     DashboardCard(EDITORS, attention.load_parishes_without_masses),
     DashboardCard(CHANCELLORS, attention.load_overdue_obligations),
+    DashboardCard(BURSARS, attention.load_negative_balances),
     DashboardCard(EDITORS, attention.load_undelivered_push),
     DashboardCard(ADMINISTRATORS, attention.load_undelivered_mail),
 )

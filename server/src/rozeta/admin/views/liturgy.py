@@ -27,7 +27,7 @@ from rozeta.liturgy.catalogue import get_celebration_names
 from rozeta.liturgy.editing import save_reading_set
 from rozeta.liturgy.import_template import SUNDAY_SECTIONS, WEEKDAY_SECTIONS
 from rozeta.liturgy.models import AdorationEntry, Reading, ReadingSet, Reflection
-from rozeta.liturgy.types import MASS_TYPE_LABELS, SECTION_KIND_LABELS
+from rozeta.liturgy.types import MASS_TYPE_LABELS, SECTION_KIND_LABELS, SectionKind
 
 SUNDAY_CYCLE_LABELS = {cycle: f"Rok {cycle}" for cycle in SundayCycle}
 WEEKDAY_CYCLE_LABELS = {cycle: f"Rok {cycle}" for cycle in WeekdayCycle}
@@ -49,6 +49,11 @@ READING_FIELDS = (
 def get_cycle_label(record: ReadingSet) -> str:
     cycles = join_labels(record.sunday_cycle, record.weekday_cycle)
     return f"Rok {cycles}" if cycles else EVERY_YEAR_LABEL
+
+
+def format_gospel_references(record: ReadingSet) -> str:
+    gospels = (item for item in record.readings if item.kind is SectionKind.GOSPEL)
+    return " albo ".join(item.reference for item in gospels if item.reference)
 
 
 def list_initial_readings(request: Request) -> list[Values]:
@@ -73,6 +78,7 @@ class ReadingSetView(RecordView[ReadingSet]):
         CelebrationColumn("celebration_id", "Obchód"),
         Column("mass_type", "Msza", labels=MASS_TYPE_LABELS),
         Column("cycle", "Cykl", read=get_cycle_label),
+        Column("gospel", "Ewangelia", read=format_gospel_references),
         Column("audio", "Nagranie", read=lambda record: bool(record.audio_file_name)),
     )
     filters = (

@@ -11,7 +11,7 @@ from rozeta.admin.formatting import WEEKDAY_LABELS
 from rozeta.admin.page_view import PageView
 from rozeta.admin.transactions import run_in_transaction
 from rozeta.admin.views.parishes import STREAM_STATE_LABELS
-from rozeta.admin.views.schedule import describe_conditions, format_time_range
+from rozeta.admin.views.schedule import describe_conditions, describe_override, format_time_range
 from rozeta.core.clock import get_now, get_today, iterate_dates
 from rozeta.core.errors import NotFoundError
 from rozeta.parishes import types
@@ -67,5 +67,6 @@ class ParishPage(PageView):
             status_labels=types.PARISH_DAY_STATUS_LABELS,
             column_labels=types.SCHEDULE_COLUMN_LABELS,
             describe_conditions=describe_conditions,
+            describe_override=describe_override,
             format_time_range=format_time_range,
         )

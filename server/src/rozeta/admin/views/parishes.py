@@ -155,6 +155,9 @@ class ChurchView(RecordView[Church]):
         ),
     )
 
+    def get_record_label(self, session: Session, record: Church) -> str:
+        return f"{record.name} ({get_parish_label(record.parish)})"
+
     def store_record(self, session: Session, record: Church) -> None:
         validate_church(church=record)
         session.add(record)

@@ -62,6 +62,10 @@ def format_time_range(record: ServiceTime | MassOccurrence) -> str:
     return "–".join(filter(None, (record.time, record.end_time)))
 
 
+def describe_override(record: DayOverride) -> str:
+    return join_labels(*map(format_time_range, record.times)) or "Nie ma Mszy Świętej"
+
+
 def describe_conditions(record: MassTime) -> str:
     format_date = format_day_month if record.repeats_yearly else format_value
     return join_labels(
@@ -134,6 +138,9 @@ class MassTimeView(RecordView[MassTime]):
     )
 
     def get_record_label(self, session: Session, record: MassTime) -> str:
+        return f"{WEEKDAY_LABELS[record.weekday]}, {self.get_creation_label(session, record)}"
+
+    def get_creation_label(self, session: Session, record: MassTime) -> str:
         return (
             f"{SERVICE_KIND_LABELS[record.kind]} {record.time} ({get_parish_label(record.parish)})"
         )
@@ -180,7 +187,11 @@ class DayOverrideView(RecordView[DayOverride]):
     children = (DayOverride.times,)
     search_columns = (Parish.name, Parish.town)
     default_order = (DayOverride.date.desc(),)
-    columns = (PARISH_COLUMN, Column("date", "Dzień"))
+    columns = (
+        PARISH_COLUMN,
+        Column("date", "Dzień"),
+        Column("times", "Godziny", read=describe_override),
+    )
     filters = (PARISH_FILTER, *create_date_filters(DayOverride.date))
     sections = (
         Section(

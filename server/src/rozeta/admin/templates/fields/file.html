@@ -1,3 +1,4 @@
+{% from "macros.html" import render_file_picker %}
 {{ label }}
 {% set file_names = field.list_file_names(field.read_value(raw_obj)) if raw_obj else [] %}
 {% if file_names %}
@@ -21,18 +22,16 @@
   {% endfor %}
 </div>
 {% endif %}
-<input
-  id="{{ field.id }}"
-  name="{{ field.id }}"
-  class="form-control"
-  type="file"
-  accept="{{ field.kind.accept }}"
-  aria-describedby="{{ field.id }}-limits"
-  data-max-bytes="{{ field.kind.max_bytes }}"
-  data-max-total-bytes="{{ MAX_UPLOAD_BYTES }}"
-  {{ 'required' if field.required and not file_names }}
-  {{ 'multiple' if field.max_count > 1 }}
-/>
+{{ render_file_picker({
+  'id': field.id,
+  'name': field.id,
+  'accept': field.kind.accept,
+  'aria-describedby': field.id ~ '-limits',
+  'data-max-bytes': field.kind.max_bytes,
+  'data-max-total-bytes': MAX_UPLOAD_BYTES,
+  'required': '' if field.required and not file_names else none,
+  'multiple': '' if field.max_count > 1 else none,
+}) }}
 <p id="{{ field.id }}-limits" class="hint">
   {{ field.kind.format_label }}, do {{ field.kind.max_bytes // 2**20 }} MB.
   {% if file_names and field.max_count == 1 %}Nowy plik zastąpi obecny.{% endif %}

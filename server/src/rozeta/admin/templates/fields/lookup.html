@@ -4,7 +4,6 @@
   class="form-select"
   data-lookup-url="{{ build_url('/lookups/' ~ field.lookup.key) }}"
   data-placeholder="{{ field.placeholder }}"
-  data-allow-clear="{{ (not field.required) | lower }}"
   data-parent-field="{{ field.parent_field }}"
   data-parent-id="{{ raw_obj[field.parent_field] if raw_obj and field.parent_field }}"
   {{ 'multiple' if field.multiple }}
