@@ -156,3 +156,11 @@ def test_export_imports_again_without_a_change(session, import_row, import_text)
     writer.writerows(export_rows(session))
 
     assert import_text(file.getvalue()).unchanged_count == 1
+
+
+def test_report_names_only_the_churches_that_a_cell_adds(import_row):
+    import_row(sunday_schedule="8.00, 9.30 (Ulów)")
+
+    report = import_row(sunday_schedule="8.00, 9.30 (Ulów), 11.00 (Malice)")
+
+    assert report.updated == ["Parafia św. Piotra, Łaszczów (nowe miejsca Mszy: Malice)"]

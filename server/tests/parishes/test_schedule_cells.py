@@ -154,7 +154,8 @@ def test_ambiguous_cell_is_rejected(cell):
         "Wypominki", "Procesja Fatimska", "Sakrament Pokuty", "Anioł Pański", "Majowe", "Chrzciny",
         "Krąg Biblijny", "Biuro Parafialne", "Nowak", "Kowalski", "Proboszcz", "Nowy Rok",
         "Wszystkich Świętych", "Wielki Piątek", "Środa Popielcowa", "Sezonowo", "Zazwyczaj",
-        "Remont", "YouTube", "w Oktawie", "kaplica Litania",
+        "Remont", "YouTube", "w Oktawie", "kaplica Litania", "Kaplica Zamknięta", "Marcin Wójcik",
+        "Ulów Nowy Rok", "Ulów Zamiennie", "Odwiedziny Chorych", "Czasowo",
     ],
 )  # fmt: skip
 def test_capitalized_phrase_that_names_no_church_is_rejected(phrase):

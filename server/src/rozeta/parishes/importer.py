@@ -124,12 +124,17 @@ def apply_row(stored_parish: Parish | None, row: Row[ParishRow], report: ImportR
     # A conflict refuses the whole row, so it is checked before any change.
     for column in changed_columns:
         require_unedited_times(parish, column)
+    stored_church_count = len(parish.churches)
     is_changed = assign_fields(parish, values.get_parish_fields())
     for column in changed_columns:
         if error := replace_cell(parish, column, getattr(values, column)):
             report.warnings.append(row.create_issue(error))
+    label = f"{parish.name}, {parish.town}"
+    # A church is recognized by the form of its name, so the editor must see each new one.
+    if new_churches := parish.churches[stored_church_count:]:
+        label += f" (nowe miejsca Mszy: {'; '.join(church.name for church in new_churches)})"
     report.add_result(
-        f"{parish.name}, {parish.town}",
+        label,
         is_new=stored_parish is None,
         is_changed=is_changed or bool(changed_columns),
     )
