@@ -57,6 +57,7 @@ def test_separators_and_markers_are_ignored(cell):
         ("7.00, 15.00, Majdan: 9.00, 14.00", [None, None, "Majdan", "Majdan"]),
         ("kościół parafialny: 8.00; filia: 9.30", [None, "filia"]),
         ("kościół: 8.00; kaplica Złomy: 9.30", [None, "kaplica Złomy"]),
+        ("7.30 (kaplica Świętej Rodziny)", ["kaplica Świętej Rodziny"]),
         ("8.00 (Nowe Malice), 9.30 (w Osuchach)", ["Nowe Malice", "w Osuchach"]),
     ],
 )

@@ -25,7 +25,7 @@ RESERVED_WORD = (
     r"|rekolekc|sezon|wyjatkow|tymczasow|chwilow|dawniej|remon(?:t|cie)|zmian|lacin|feri[ai]"
     r"|(?:majow|czerwcow|rozancow|pazdziernikow|adwentow|zimow|plenerow|polow)[ae]\b"
     r"|(?:czas|standard|doraz|okazj|przejsci|awaryj|weekend)(?:owo|nie)|zamien|zamkniet|otwart"
-    r"|swietach|odwiedzin|odnowa|biblijn|rodzi(?:ce|n[ay])\b|ojc(?:iec|owie)\b"
+    r"|swietach|odwiedzin|odnowa|biblijn|rodzi(?:ce|na)\b|ojc(?:iec|owie)\b"
     r"|internet|internecie|facebook|radi[ou]\b)"
 )
 CHURCH_ADJECTIVE = r"(?:filialn|parafialn|szpitaln|cmentarn|zdrojow|pomocnicz)(?:a|ej|ym?)\b"
