@@ -18,6 +18,11 @@ def get_today() -> date:
     return get_now().astimezone(WARSAW).date()
 
 
+def get_weekday(value: date) -> int:
+    """Return 0 for Sunday through 6 for Saturday."""
+    return value.isoweekday() % 7
+
+
 def iterate_dates(start_date: date, end_date: date) -> Iterator[date]:
     """Yield each date from `start_date` to `end_date`, both inclusive."""
     for offset in range((end_date - start_date).days + 1):

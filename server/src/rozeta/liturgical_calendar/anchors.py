@@ -6,6 +6,8 @@ from functools import cache
 
 from dateutil.easter import easter
 
+from rozeta.core.clock import get_weekday
+
 
 @dataclass(frozen=True)
 class YearAnchors:
@@ -19,7 +21,7 @@ class YearAnchors:
 
 
 def get_following_sunday(start_date: date) -> date:
-    return start_date + timedelta(days=7 - start_date.isoweekday() % 7)
+    return start_date + timedelta(days=7 - get_weekday(start_date))
 
 
 @cache

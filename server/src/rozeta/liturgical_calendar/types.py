@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from datetime import date
 from enum import IntEnum, StrEnum
 
+ALL_SOULS_ID = "commemoration_of_all_the_faithful_departed"
+
 
 class Rank(StrEnum):
     SOLEMNITY = "solemnity"
@@ -123,7 +125,7 @@ class CalendarDay:
         celebration = self.celebration
         if self.season is Season.TRIDUUM:
             return "Triduum Paschalne"
-        if celebration.id == "commemoration_of_all_the_faithful_departed":
+        if celebration.id == ALL_SOULS_ID:
             return "Dzień Zaduszny"
         if celebration.id.endswith("_sunday") and celebration.id != "easter_sunday":
             return "Niedziela"

@@ -3,7 +3,7 @@
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass, replace
 
-from rozeta.liturgical_calendar.types import CalendarDay, Celebration, Rank
+from rozeta.liturgical_calendar.types import ALL_SOULS_ID, CalendarDay, Celebration, Rank
 from rozeta.liturgy.types import MASS_TYPE_LABELS, MassType
 
 EASTER_VIGIL_ID = "easter_vigil"
@@ -11,7 +11,7 @@ EVE_MASS_TYPES = (MassType.VIGIL, MassType.NIGHT)
 PRIMARY_MASS_TYPES = {
     "holy_thursday": MassType.EVENING,
     EASTER_VIGIL_ID: MassType.NIGHT,
-    "commemoration_of_all_the_faithful_departed": MassType.FORMULARY_1,
+    ALL_SOULS_ID: MassType.FORMULARY_1,
 }
 TRIDUUM_TITLES = {
     ("holy_thursday", MassType.EVENING): "Msza Wieczerzy Pańskiej",

@@ -5,6 +5,7 @@ from collections.abc import Collection, Mapping
 from sqlalchemy import or_, select
 from sqlalchemy.orm import Session
 
+from rozeta.core.clock import get_weekday
 from rozeta.core.errors import ConflictError, InvalidInputError
 from rozeta.liturgical_calendar.types import CalendarDay
 from rozeta.liturgy.catalogue import get_celebration_names
@@ -55,7 +56,7 @@ class PrayerResolver:
             "mass_type": mass.mass_type,
             "saint_class": saint_text.saint_class if saint_text else None,
             "season": day.season,
-            "weekday": day.date.isoweekday() % 7,
+            "weekday": get_weekday(day.date),
         }
         for scope, prayer_set in self._scoped_sets:
             if scope.items() <= mass_scope.items():

@@ -10,14 +10,20 @@ from rozeta.core.errors import NotFoundError
 from rozeta.liturgical_calendar import movable
 from rozeta.liturgical_calendar.models import FixedCelebration
 from rozeta.liturgical_calendar.service import convert_celebration
-from rozeta.liturgical_calendar.types import RANK_LABELS, CalendarDay, Celebration, Rank
+from rozeta.liturgical_calendar.types import (
+    ALL_SOULS_ID,
+    RANK_LABELS,
+    CalendarDay,
+    Celebration,
+    Rank,
+)
 from rozeta.liturgy.models import SaintText
 from rozeta.liturgy.schemas import Saint
 
 CELEBRATIONS_WITHOUT_SAINT = frozenset(
     {
         "annunciation_of_the_lord",
-        "commemoration_of_all_the_faithful_departed",
+        ALL_SOULS_ID,
         "dedication_of_the_lateran_basilica",
         "epiphany_of_the_lord",
         "exaltation_of_the_holy_cross",

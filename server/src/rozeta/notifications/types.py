@@ -19,14 +19,6 @@ class Topic(StrEnum):
     NEWS = "news"
 
 
-PLATFORM_LABELS = {Platform.IOS: "iPhone", Platform.ANDROID: "Android"}
-TOPIC_LABELS = {
-    Topic.IMPORTANT: "Ważne komunikaty",
-    Topic.EVENTS: "Wydarzenia",
-    Topic.NEWS: "Aktualności",
-}
-
-
 @dataclass(frozen=True)
 class PushRequest:
     token: str

@@ -7,12 +7,13 @@ from datetime import date, timedelta
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from rozeta.core.clock import get_weekday
 from rozeta.core.database import assign_fields
 from rozeta.core.errors import NotFoundError
 from rozeta.core.schemas import validate_supported_date
 from rozeta.parishes import schemas
 from rozeta.parishes.models import Announcement, Intention
-from rozeta.parishes.recurrence import get_start_instant, get_weekday
+from rozeta.parishes.recurrence import get_start_instant
 from rozeta.parishes.service import lock_parish
 
 # Intentions can name living people.

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from enum import Enum, auto
 
-from rozeta.core.clock import WARSAW
+from rozeta.core.clock import WARSAW, get_weekday
 from rozeta.liturgical_calendar.anchors import compute_anchors
 from rozeta.liturgical_calendar.types import CalendarDay, Season
 from rozeta.parishes.types import LAST_WEEK_OF_MONTH, SUNDAY, Period
@@ -31,11 +31,6 @@ class Recurrence:
     repeats_yearly: bool = False
     period: Period | None = None
     excluded_period: Period | None = None
-
-
-def get_weekday(value: date) -> int:
-    """Return 0 for Sunday through 6 for Saturday."""
-    return value.isoweekday() % 7
 
 
 def get_start_instant(day: date, time_of_day: str) -> datetime:

@@ -12,7 +12,7 @@ from rozeta.curia.announcements.grammar import (
     format_day,
     format_list,
 )
-from rozeta.liturgical_calendar.types import CalendarDay, Rank, Season
+from rozeta.liturgical_calendar.types import ALL_SOULS_ID, CalendarDay, Rank, Season
 
 Week = Sequence[CalendarDay]
 
@@ -116,7 +116,7 @@ def announce_fasts(week: Week) -> Iterator[str]:
 
 def is_solemnity(day: CalendarDay) -> bool:
     # All Souls has the rank of a solemnity only for precedence.
-    is_all_souls = day.celebration.id == "commemoration_of_all_the_faithful_departed"
+    is_all_souls = day.celebration.id == ALL_SOULS_ID
     return day.celebration.rank is Rank.SOLEMNITY and not is_all_souls
 
 
