@@ -5,10 +5,10 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from rozeta.clergy.types import ClergyRole
+from rozeta.core import validation
 from rozeta.core.database import Base
 from rozeta.core.errors import InvalidInputError
 from rozeta.core.resources import PublicResource
-from rozeta.parishes import validation
 from rozeta.parishes.models import Parish
 
 # A leap year, so that 02-29 is a valid name day.

@@ -11,13 +11,13 @@ from sqlalchemy.orm import Session
 from rozeta.clergy.models import Clergy
 from rozeta.core.database import assign_fields
 from rozeta.core.errors import InvalidInputError
+from rozeta.core.validation import validate_required_text
 from rozeta.curia.models import CashEntry, validate_cash_description
 from rozeta.curia.money import convert_to_zloty, parse_grosze
 from rozeta.imports.cells import DateCell
 from rozeta.imports.importer import Importer
 from rozeta.imports.report import ImportReport
 from rozeta.imports.rows import ParsedRows, require_unique_external_id
-from rozeta.parishes.validation import validate_required_text
 
 ExternalIdCell = Annotated[
     str, AfterValidator(partial(validate_required_text, field="external_id"))

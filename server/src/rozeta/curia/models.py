@@ -7,12 +7,12 @@ from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueCon
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from rozeta.clergy.models import Clergy
+from rozeta.core import validation
 from rozeta.core.clock import get_now
 from rozeta.core.database import Base
 from rozeta.core.errors import InvalidInputError
 from rozeta.core.schemas import validate_supported_date
 from rozeta.curia.types import FormationKind, ObligationState, RegistrationState
-from rozeta.parishes import validation
 
 MAX_BODY_LENGTH = 10_000
 MAX_CAPACITY = 1000

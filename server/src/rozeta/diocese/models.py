@@ -1,9 +1,9 @@
 from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
+from rozeta.core import validation
 from rozeta.core.database import Base
 from rozeta.core.resources import PublicResource
-from rozeta.parishes import validation
 
 DIOCESE_ID = 1
 

@@ -3,10 +3,10 @@ from datetime import datetime
 from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
+from rozeta.core import validation
 from rozeta.core.database import Base
 from rozeta.core.resources import PublicResource
 from rozeta.events.types import EventType
-from rozeta.parishes import validation
 
 MAX_DESCRIPTION_LENGTH = 10_000
 

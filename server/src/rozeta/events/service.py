@@ -8,6 +8,7 @@ from rozeta.core.clock import WARSAW, get_now
 from rozeta.core.errors import InvalidInputError
 from rozeta.core.schemas import validate_supported_date
 from rozeta.core.text import format_day_month
+from rozeta.core.validation import validate_coordinate_pair
 from rozeta.events.models import Event
 from rozeta.events.types import EventType
 from rozeta.notifications.service import cancel_push, schedule_push
@@ -47,12 +48,7 @@ def validate_event(event: Event) -> None:
             polish="Koniec musi być później niż początek.",
             field="end",
         )
-    if (event.lat is None) != (event.lng is None):
-        raise InvalidInputError(
-            "lat and lng must be both set or both empty.",
-            polish="Podaj obie współrzędne albo żadnej.",
-            field="lat" if event.lat is None else "lng",
-        )
+    validate_coordinate_pair(lat=event.lat, lng=event.lng)
 
 
 def get_push_key(event: Event) -> str:

@@ -7,9 +7,9 @@ from rozeta.core.clock import get_now
 from rozeta.core.database import Base
 from rozeta.core.resources import PublicResource
 from rozeta.core.text import fold_text
+from rozeta.core.validation import validate_range
 from rozeta.guides.types import ConscienceStage, Sacrament
 from rozeta.liturgy.validation import MAX_BODY_LENGTH, clean_items, clean_line, clean_text
-from rozeta.parishes.validation import validate_range
 
 COMMANDMENT_COUNT = 10
 

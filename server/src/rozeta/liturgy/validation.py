@@ -1,7 +1,7 @@
 """Rules for the texts that editors write."""
 
 from rozeta.core.errors import InvalidInputError
-from rozeta.parishes.validation import validate_required_text
+from rozeta.core.validation import validate_required_text
 
 MAX_LINE_LENGTH = 300
 MAX_PARAGRAPH_LENGTH = 3000

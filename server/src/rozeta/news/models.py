@@ -3,13 +3,13 @@ from datetime import datetime
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
+from rozeta.core import validation
 from rozeta.core.clock import get_now
 from rozeta.core.database import Base
 from rozeta.core.resources import PublicResource
 from rozeta.core.storage import get_media_url
 from rozeta.news.html import sanitize_html
 from rozeta.news.types import ArticleCategory, ArticleStatus
-from rozeta.parishes import validation
 
 MAX_LEAD_LENGTH = 600
 MAX_BODY_LENGTH = 100_000

@@ -5,6 +5,7 @@ import unicodedata
 from dataclasses import dataclass, field
 from datetime import date, timedelta
 
+from rozeta.core.validation import normalize_time
 from rozeta.parish_editing.day_headings import (
     DASHES,
     DayHeading,
@@ -15,7 +16,6 @@ from rozeta.parish_editing.day_headings import (
 from rozeta.parish_editing.types import LineError, LineErrorCode
 from rozeta.parishes.bulletin import IntentionInput
 from rozeta.parishes.models import MAX_INTENTION_LENGTH
-from rozeta.parishes.validation import normalize_time
 
 MAX_DATE_DISTANCE = timedelta(days=31)
 

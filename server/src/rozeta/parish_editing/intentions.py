@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from rozeta.accounts.audit import AuditAction
 from rozeta.core.clock import get_today
 from rozeta.core.errors import InvalidInputError
+from rozeta.core.validation import validate_optional_text
 from rozeta.curia.announcements.grammar import format_time
 from rozeta.parish_editing.access import ParishEditor, record_edit
 from rozeta.parish_editing.formatting import format_full_date
@@ -28,7 +29,6 @@ from rozeta.parishes.models import Intention
 from rozeta.parishes.occurrences import resolve_mass_occurrences
 from rozeta.parishes.service import lock_parish
 from rozeta.parishes.types import ServiceKind
-from rozeta.parishes.validation import validate_optional_text
 
 AUDIT_LABEL = "Intencje"
 

@@ -4,11 +4,11 @@ from typing import Annotated
 from pydantic import Field
 
 from rozeta.core.schemas import MAX_RECORD_ID, Schema, SupportedDate
+from rozeta.core.validation import MAX_NAME_LENGTH
 from rozeta.parish_editing.types import LineErrorCode
 from rozeta.parishes.models import MAX_ANNOUNCEMENT_LENGTH, MAX_INTENTION_LENGTH
 from rozeta.parishes.schemas import Announcement, Intention, Parish
 from rozeta.parishes.types import ServiceKind
-from rozeta.parishes.validation import MAX_NAME_LENGTH
 
 MAX_PASTE_LENGTH = 30_000
 MAX_DAY_TIME_COUNT = 60

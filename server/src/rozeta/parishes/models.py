@@ -5,10 +5,10 @@ import datetime
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
+from rozeta.core import validation
 from rozeta.core.clock import get_now
 from rozeta.core.database import Base
 from rozeta.core.resources import PublicResource
-from rozeta.parishes import validation
 from rozeta.parishes.types import ParishType, Period, ScheduleColumn, ServiceKind
 
 MAX_INTENTION_LENGTH = 1000

@@ -8,11 +8,11 @@ from sqlalchemy.orm import Session, subqueryload
 from rozeta.core.database import get_record
 from rozeta.core.errors import InvalidInputError, NotFoundError
 from rozeta.core.storage import get_media_url
+from rozeta.core.validation import validate_coordinate_pair, validate_range
 from rozeta.parishes import schemas
 from rozeta.parishes.models import Church, MassTime, Parish, ScheduleCell, ServiceTime
 from rozeta.parishes.streams import list_streams
 from rozeta.parishes.types import LAST_WEEK_OF_MONTH, SATURDAY, SUNDAY, ServiceKind
-from rozeta.parishes.validation import validate_range
 
 WEEKS_OF_MONTH = (1, 2, 3, 4, 5, LAST_WEEK_OF_MONTH)
 
@@ -96,12 +96,7 @@ def list_mass_times(
 
 
 def validate_church(*, church: Church) -> None:
-    if (church.latitude is None) != (church.longitude is None):
-        raise InvalidInputError(
-            "latitude and longitude must both be set or both be empty.",
-            polish="Podaj obie współrzędne albo zostaw obie puste.",
-            field="latitude" if church.latitude is None else "longitude",
-        )
+    validate_coordinate_pair(latitude=church.latitude, longitude=church.longitude)
 
 
 def validate_service_time(session: Session, *, parish_id: int, record: ServiceTime) -> None:

@@ -8,11 +8,11 @@ from starlette_admin.fields import StringField
 
 from rozeta.admin.formatting import format_value
 from rozeta.core.errors import InvalidInputError
+from rozeta.core.validation import normalize_time, validate_range
 from rozeta.curia.money import convert_to_zloty, parse_grosze
 from rozeta.imports.cells import parse_date, parse_decimal, parse_integer
 from rozeta.imports.table import normalize_text
 from rozeta.parishes.recurrence import get_start_instant
-from rozeta.parishes.validation import normalize_time, validate_range
 
 
 @dataclass

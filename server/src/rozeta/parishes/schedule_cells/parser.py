@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import replace
 
+from rozeta.core.validation import MAX_NAME_LENGTH
 from rozeta.parishes.recurrence import Recurrence
 from rozeta.parishes.schedule_cells import ambiguity
 from rozeta.parishes.schedule_cells.grammar import read_clauses
@@ -18,7 +19,6 @@ from rozeta.parishes.schedule_cells.types import (
     WeeklyTime,
 )
 from rozeta.parishes.types import SATURDAY, SUNDAY, ScheduleColumn
-from rozeta.parishes.validation import MAX_NAME_LENGTH
 
 MAX_CELL_LENGTH = 2000
 EARLIEST_VIGIL_TIME = "15:00"

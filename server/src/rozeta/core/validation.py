@@ -1,4 +1,4 @@
-"""Field rules that the models of parishes and clergy share with their importers."""
+"""Field rules that models, importers and forms share."""
 
 import re
 
@@ -47,6 +47,17 @@ def validate_coordinate(value: float | None, *, field: str) -> None:
     """Require a point in Poland, which also catches a swapped latitude and longitude."""
     minimum, maximum = (49, 55) if field == "latitude" else (14, 25)
     validate_range(value, field=field, minimum=minimum, maximum=maximum)
+
+
+def validate_coordinate_pair(**coordinates: float | None) -> None:
+    """Require both or neither of the two `coordinates`, which are keyed by field name."""
+    empty_fields = [field for field, value in coordinates.items() if value is None]
+    if len(empty_fields) == 1:
+        raise InvalidInputError(
+            f"{' and '.join(coordinates)} must both be set or both be empty.",
+            polish="Podaj obie współrzędne albo zostaw obie puste.",
+            field=empty_fields[0],
+        )
 
 
 def normalize_time(value: str, *, field: str = "time") -> str:
