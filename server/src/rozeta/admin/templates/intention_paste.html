@@ -29,7 +29,7 @@
     <div class="row g-3">
       {% for field in fields %}{{ render_field(field, data.get(field.name), (errors or {}).get(field.name)) }}{% endfor %}
     </div>
-    <p class="mt-3 mb-0"><strong>Imiona i nazwiska będą publiczne.</strong> Pomiń te, na których podanie nie ma zgody.</p>
+    <p class="mt-3 mb-0"><strong>Imiona i nazwiska będą publiczne.</strong> Podawaj je tylko za zgodą.</p>
   </section>
   {% if preview and preview.days %}
   <h2 class="section-title">Podgląd</h2>

@@ -72,6 +72,7 @@ export function AnnouncementCard({ announcement, onCorrect }: AnnouncementCardPr
           label={t('parishEditor.announcements.withdraw')}
           aria-label={`${t('parishEditor.announcements.withdraw')}: ${title}`}
           title={t('parishEditor.announcements.withdrawTitle')}
+          confirmLabel={t('parishEditor.announcements.withdrawConfirm')}
           message={t('parishEditor.announcements.withdrawMessage')}
           isLoading={mutation.isPending}
           onConfirm={withdrawText}

@@ -5,11 +5,18 @@ import { ConfirmSheet, LabeledButton, type LabeledButtonProps } from '@/componen
 interface ConfirmButtonProps extends Omit<LabeledButtonProps, 'onPress'> {
   title: string;
   message: string;
+  confirmLabel: string;
   onConfirm: () => void;
 }
 
 /** A button for a destructive action, which asks first. */
-export function ConfirmButton({ title, message, onConfirm, ...buttonProps }: ConfirmButtonProps) {
+export function ConfirmButton({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  ...buttonProps
+}: ConfirmButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -25,7 +32,7 @@ export function ConfirmButton({ title, message, onConfirm, ...buttonProps }: Con
         onClose={() => setIsOpen(false)}
         title={title}
         message={message}
-        confirmLabel={buttonProps.label}
+        confirmLabel={confirmLabel}
         onConfirm={onConfirm}
       />
     </>

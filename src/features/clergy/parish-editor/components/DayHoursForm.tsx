@@ -42,6 +42,7 @@ export function DayHoursForm({ day, parish, mutation }: DayHoursFormProps) {
   const initialEntries = createEntries(day);
   const [entries, setEntries] = useState(initialEntries);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const celebrationKind = day.properLiturgy?.kind ?? 'mass';
   const missingLiturgy = findMissingLiturgy(day, entries);
 
   const saveHours = () => {
@@ -82,6 +83,7 @@ export function DayHoursForm({ day, parish, mutation }: DayHoursFormProps) {
                 key={entry.key}
                 entry={entry}
                 parish={parish}
+                kinds={[celebrationKind, 'confession', 'adoration']}
                 errors={isSubmitted ? findEntryErrors(entry, entries) : undefined}
                 onChange={(changedEntry) =>
                   setEntries((current) =>
@@ -108,9 +110,7 @@ export function DayHoursForm({ day, parish, mutation }: DayHoursFormProps) {
             size="small"
             icon="plus"
             label={t('parishEditor.hours.add')}
-            onPress={() =>
-              setEntries(appendEntry(entries, { kind: day.properLiturgy?.kind ?? 'mass' }))
-            }
+            onPress={() => setEntries(appendEntry(entries, { kind: celebrationKind }))}
           />
         </ControlRow>
         <DayResetButtons day={day} parishId={parish.id} mutation={mutation} />

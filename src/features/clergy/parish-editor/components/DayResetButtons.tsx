@@ -35,6 +35,7 @@ export function DayResetButtons({ day, parishId, mutation }: DayResetButtonsProp
           icon="arrow-counter-clockwise"
           label={t('parishEditor.hours.restore')}
           title={t('parishEditor.hours.restoreTitle')}
+          confirmLabel={t('parishEditor.hours.restoreConfirm')}
           message={t(
             day.feastName
               ? 'parishEditor.hours.restoreFeastMessage'
@@ -50,6 +51,7 @@ export function DayResetButtons({ day, parishId, mutation }: DayResetButtonsProp
           icon="x"
           label={t('parishEditor.hours.cancel')}
           title={t('parishEditor.hours.cancelTitle')}
+          confirmLabel={t('parishEditor.hours.cancelConfirm')}
           message={t('parishEditor.hours.noMassMessage')}
           disabled={mutation.isPending}
           onConfirm={cancelMasses}

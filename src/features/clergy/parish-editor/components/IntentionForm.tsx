@@ -79,6 +79,7 @@ export function IntentionForm({ parishId, initialDate, initialIntention }: Inten
             icon="trash"
             label={t('parishEditor.intentions.delete')}
             title={t('parishEditor.intentions.deleteTitle')}
+            confirmLabel={t('parishEditor.intentions.deleteConfirm')}
             message={intention.text}
             disabled={mutation.isPending}
             onConfirm={() =>

@@ -1,6 +1,7 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, ListGroup, ListRow, StatusLabel } from '@/components';
+import { AppText, Divider, ListGroup, ListRow, StatusLabel } from '@/components';
 import { formatDate, formatTime } from '@/i18n/format';
 import type { PreviewDay } from '@/services/api/generated';
 import { capitalizeText } from '@/utils/text';
@@ -23,9 +24,12 @@ export function PreviewDayCard({ day }: { day: PreviewDay }) {
       {day.masses.map(({ time, texts, isScheduled }) => (
         <TimeRow key={time} timeLabel={formatTime(time)}>
           {texts.map((text, index) => (
-            <AppText key={index} variant="bodySmall" accessibilityLanguage="pl">
-              {text}
-            </AppText>
+            <Fragment key={index}>
+              {index > 0 && <Divider />}
+              <AppText variant="bodySmall" accessibilityLanguage="pl">
+                {text}
+              </AppText>
+            </Fragment>
           ))}
           {!isScheduled && <StatusLabel tone="warning" label={t('parishEditor.preview.noMass')} />}
         </TimeRow>

@@ -2,15 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AppText,
-  CheckboxRow,
-  FilterChips,
-  LabeledButton,
-  SectionHeader,
-  TextField,
-} from '@/components';
-import type { Parish } from '@/services/api/generated';
+import { AppText, CheckboxRow, FilterChips, LabeledButton, TextField } from '@/components';
+import type { Parish, ServiceKind } from '@/services/api/generated';
 import { spacing } from '@/theme';
 import { isCelebration } from '@/utils/massOccurrences';
 
@@ -23,25 +16,36 @@ const MAX_NOTE_LENGTH = 200;
 interface TimeEntryRowProps {
   entry: TimeEntry;
   parish: Parish;
+  kinds: ServiceKind[];
   errors?: EntryErrors;
   onChange: (entry: TimeEntry) => void;
   onRemove: () => void;
 }
 
 /** A summary that expands into its fields on a press, or when it is incomplete. */
-export function TimeEntryRow({ entry, parish, errors, onChange, onRemove }: TimeEntryRowProps) {
+export function TimeEntryRow({
+  entry,
+  parish,
+  kinds,
+  errors,
+  onChange,
+  onRemove,
+}: TimeEntryRowProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(entry.time === '');
   const kindLabel = t(`parishEditor.hours.kind.${entry.kind}`);
 
   if (!isExpanded && !errors) {
     const churchName = parish.churches.find((church) => church.id === entry.churchId)?.name;
-    const details = [churchName, entry.note].filter(Boolean).join(' · ');
+    const details = [
+      entry.endTime && t('parishEditor.time.until', { time: entry.endTime }),
+      churchName,
+      entry.note,
+    ]
+      .filter(Boolean)
+      .join(' · ');
     return (
-      <TimeRow
-        timeLabel={[entry.time, entry.endTime].filter(Boolean).join('–')}
-        onEdit={() => setIsExpanded(true)}
-      >
+      <TimeRow timeLabel={entry.time} onEdit={() => setIsExpanded(true)}>
         <AppText variant="listLabel">{kindLabel}</AppText>
         {details ? (
           <AppText variant="bodySmall" color="textSecondary">
@@ -59,7 +63,12 @@ export function TimeEntryRow({ entry, parish, errors, onChange, onRemove }: Time
 
   return (
     <View style={styles.fields}>
-      <SectionHeader variant="overline" title={kindLabel} />
+      <FilterChips
+        label={t('parishEditor.hours.kindLabel')}
+        options={kinds.map((value) => ({ value, label: t(`parishEditor.hours.kind.${value}`) }))}
+        value={entry.kind}
+        onChange={(kind) => changeFields({ kind })}
+      />
       <TimeField
         label={t('parishEditor.time.label')}
         value={entry.time}
@@ -91,7 +100,7 @@ export function TimeEntryRow({ entry, parish, errors, onChange, onRemove }: Time
           onChange={(churchId) => changeFields({ churchId })}
         />
       )}
-      {parish.streamUrl !== null && isCelebration(entry) && (
+      {parish.streamUrl !== null && (isCelebration(entry) || entry.isStreamed) && (
         <CheckboxRow
           label={t('parishes.schedule.stream')}
           isChecked={entry.isStreamed}

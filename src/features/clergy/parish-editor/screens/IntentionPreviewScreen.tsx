@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MessageBanner, Screen, ScreenHeader, ScreenScroll } from '@/components';
+import { MessageBanner, Screen, ScreenHeader, ScreenScroll, showToast } from '@/components';
 import { useDraft } from '@/features/clergy/drafts';
 import { previewIntentions, publishIntentions } from '@/services/api/generated';
 import { usePrivateQuery } from '@/services/session/privateRequests';
@@ -36,6 +36,15 @@ export function IntentionPreviewScreen({
       previewIntentions(parishId, { text }, options),
     ),
   });
+
+  const correctLine = (lineNumber: number, replacement: string) => {
+    draft.saveText(replaceLine(text, lineNumber, replacement));
+    if (!replacement)
+      showToast(t('parishEditor.preview.lineRemoved'), {
+        label: t('common.undo'),
+        onPress: () => draft.saveText(text),
+      });
+  };
 
   const publishText = () =>
     mutation.mutate(
@@ -74,9 +83,7 @@ export function IntentionPreviewScreen({
               <RejectedLineCard
                 key={line.number}
                 line={line}
-                onReplace={(replacement) =>
-                  draft.saveText(replaceLine(text, line.number, replacement))
-                }
+                onReplace={(replacement) => correctLine(line.number, replacement)}
               />
             ))}
             <PreviewSummary preview={preview} />

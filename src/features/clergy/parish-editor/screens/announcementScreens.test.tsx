@@ -110,7 +110,7 @@ test('withdrawing keeps the text as a draft', async () => {
   await renderScreen(ParishEditorScreen, { params: { parishId: 1 } });
 
   await pressButton('Withdraw: Sunday, 7 February');
-  await pressButton('Withdraw');
+  await pressButton('Yes, withdraw');
   await screen.findByText('Announcements withdrawn');
 
   expect(getDraftText()).toBe('Kolęda');

@@ -85,6 +85,15 @@ test('a rejected line can be corrected in the preview', async () => {
   await waitFor(() => expect(getDraftText()).toBe('8 lutego\n18.00 + Ewę\n9.00 Za parafian'));
 });
 
+test('removing a rejected line can be undone', async () => {
+  await renderPreview({ rejectedLines: [REJECTED_LINE] });
+  await pressButton('Remove: Line 2');
+
+  await pressButton('Undo');
+
+  expect(getDraftText()).toBe(PASTED_TEXT);
+});
+
 test('a failed publication keeps the pasted text', async () => {
   apiMock.onPut('/parishes/1/intentions').networkError();
   await renderPreview();
