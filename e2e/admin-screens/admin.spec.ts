@@ -105,3 +105,18 @@ test.describe('administrator', () => {
     await capturePage(page, 'import-preview');
   });
 });
+
+test('pasted intentions', async ({ adminPage: page }) => {
+  const text =
+    '1 lutego 2027\n7.00 + Helenę Wronę\n9.00 za parafian\n2 lutego – Ofiarowanie Pańskie\n17.00 + Leona';
+  await signIn(page, 'redaktor');
+  await page.goto('paste-intentions?parish_id=1');
+  await capturePage(page, 'paste-intentions');
+  await page.getByLabel('Tekst intencji').fill(`${text}\nod sąsiadów`);
+  await getButton(page, 'Zobacz podgląd').click();
+  await capturePage(page, 'paste-intentions-rejected');
+  await page.getByLabel('Tekst intencji').fill(text);
+  await getButton(page, 'Odśwież podgląd').click();
+  await expect(getButton(page, 'Opublikuj intencje')).toBeVisible();
+  await capturePage(page, 'paste-intentions-preview');
+});

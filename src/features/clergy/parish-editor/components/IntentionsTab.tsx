@@ -44,7 +44,7 @@ export function IntentionsTab({ content, date, onSelectDate }: IntentionsTabProp
             timeLabel={formatTime(time)}
             onEdit={() => navigate('IntentionForm', { parishId, date, intentionId: id })}
           >
-            <AppText variant="bodySmall" accessibilityLanguage="pl">
+            <AppText variant="bodySmall" maxScale={1.8} accessibilityLanguage="pl">
               {text}
             </AppText>
           </TimeRow>

@@ -50,18 +50,7 @@ export function AnnouncementPublishScreen({
 
   return (
     <Screen>
-      <ScreenHeader
-        title={t('parishEditor.preview.title')}
-        trailing={
-          <LabeledButton
-            variant="surface"
-            size="pill"
-            label={t('clergy.announcements.edit')}
-            disabled={mutation.isPending}
-            onPress={() => navigation.navigate('AnnouncementEditor', { sunday })}
-          />
-        }
-      />
+      <ScreenHeader title={t('parishEditor.preview.title')} />
       <ScreenScroll>
         {fallback ?? (
           <>
@@ -70,6 +59,14 @@ export function AnnouncementPublishScreen({
               icon={isPublishable ? 'eye' : undefined}
               title={t(`parishEditor.announcements.states.${state}.title`)}
               message={t(`parishEditor.announcements.states.${state}.message`)}
+            />
+            <LabeledButton
+              variant="outlined"
+              icon="pencil-simple"
+              size="small"
+              label={t('clergy.announcements.edit')}
+              disabled={mutation.isPending}
+              onPress={() => navigation.navigate('AnnouncementEditor', { sunday })}
             />
             <AnnouncementText weekOf={sunday} body={text} />
           </>
