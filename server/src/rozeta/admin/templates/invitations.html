@@ -1,8 +1,8 @@
 {% extends "layout.html" %}
 {% block content %}
 <dl class="statistics">
-  <div class="panel"><dt>Bez konta, można zaprosić</dt><dd>{{ counts.invitable_count }}</dd></div>
-  <div class="panel"><dt>Bez konta i bez własnego adresu e-mail</dt><dd>{{ counts.skipped_count }}</dd></div>
+  <div class="panel"><dt>Bez konta, z adresem e-mail</dt><dd>{{ counts.with_email_count }}</dd></div>
+  <div class="panel"><dt>Bez konta i bez adresu e-mail</dt><dd>{{ counts.total_count - counts.with_email_count }}</dd></div>
 </dl>
 <form id="record-form" class="panel" method="post" action="{{ view.url }}">
   {{ csrf_input(request) }}
@@ -11,7 +11,7 @@
     Każdy duchowny, który ma własny adres e-mail i nie ma konta, dostanie konto z rolą „Kapłan” oraz link do ustawienia hasła,
     ważny przez 7 dni. Loginem będzie jego adres e-mail.
   </p>
-  <p>Pozostałym <a href="{{ build_url('/clergy/list') }}">uzupełnij adres</a> albo <a href="{{ build_url('/accounts/create') }}">załóż konto osobno</a>.</p>
-  {% if counts.invitable_count %}<button class="btn btn-accent">Załóż konta i wyślij zaproszenia ({{ counts.invitable_count }})</button>{% endif %}
+  <p>Księża bez adresu albo ze wspólną skrzynką zostaną pominięci. Im <a href="{{ build_url('/clergy/list') }}">uzupełnij adres</a> albo <a href="{{ build_url('/accounts/create') }}">załóż konto osobno</a>.</p>
+  {% if counts.with_email_count %}<button class="btn btn-accent">Załóż konta i wyślij zaproszenia</button>{% endif %}
 </form>
 {% endblock %}
