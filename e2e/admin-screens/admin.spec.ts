@@ -13,6 +13,7 @@ const OTHER_PAGES = {
   'schedule-cells': 'schedule-cells/list',
   registrations: 'registrations/list',
   'registrations-create': 'registrations/create',
+  'paste-intentions': 'paste-intentions',
   imports: 'imports',
   'import-upload': 'imports/parishes',
   push: 'push/list',

@@ -181,3 +181,12 @@ def test_first_save_creates_the_diocese(admin):
     admin.submit_form("/admin/diocese/edit?pk=1", {"name": "Diecezja Testowa"})
 
     assert admin.get("/diocese").json()["name"] == "Diecezja Testowa"
+
+
+def test_search_treats_punctuation_literally(admin):
+    ArticleFactory(title="Rok (A)")
+    ArticleFactory(title="Rok Anny")
+
+    text = extract_text(admin.get("/admin/articles/list?q=(a"))
+
+    assert ("Rok (A)" in text, "Rok Anny" in text) == (True, False)
