@@ -11,6 +11,7 @@ from rozeta.parish_editing.readiness import (
 )
 from rozeta.parishes.overrides import confirm_day_hours
 from tests.factories.accounts import AccountFactory
+from tests.factories.clergy import ClergyFactory
 from tests.factories.parishes import ParishFactory
 
 TODAY = date(2026, 12, 27)
@@ -86,3 +87,11 @@ def test_parish_without_an_address_is_reported(send_reminders):
     ParishFactory()
 
     assert send_reminders().missing_address_count == 1
+
+
+def test_parish_without_an_address_is_reminded_through_its_clergy(session, send_reminders):
+    ClergyFactory(parish=ParishFactory(), email="proboszcz@example.org")
+
+    send_reminders()
+
+    assert "proboszcz@example.org" in session.scalars(select(OutboxMail.recipient)).all()

@@ -5,7 +5,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import Executable, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -74,18 +74,24 @@ def list_feast_readiness(session: Session, *, today: date) -> list[FeastReadines
     return readiness
 
 
+def group_addresses(session: Session, query: Executable) -> dict[int, list[str]]:
+    addresses: dict[int, list[str]] = {}
+    for parish_id, address in session.execute(query):
+        if parish_id and address:
+            addresses.setdefault(parish_id, []).append(address)
+    return addresses
+
+
 def load_reminder_recipients(session: Session) -> dict[int, list[str]]:
-    """Return, by parish id, the parish's own address and those of the priests who may edit it."""
-    parish_addresses = select(Parish.id, func.lower(Parish.email)).where(Parish.email.is_not(None))
+    """Return, by parish id, the addresses of the parish and its editors, or else of its clergy."""
     editor_addresses = (
         select(Clergy.parish_id, Account.email)
         .join_from(Account, Clergy)
-        .where(Account.can_edit_parish, Account.is_active, Account.email.is_not(None))
+        .where(Account.can_edit_parish, Account.is_active)
     )
-    recipients: dict[int, list[str]] = {}
-    for parish_id, address in session.execute(parish_addresses.union(editor_addresses)):
-        recipients.setdefault(parish_id, []).append(address)
-    return recipients
+    own_addresses = editor_addresses.union(select(Parish.id, func.lower(Parish.email)))
+    clergy_addresses = select(Clergy.parish_id, Clergy.email).distinct()
+    return group_addresses(session, clergy_addresses) | group_addresses(session, own_addresses)
 
 
 def find_last_reminder_date(session: Session) -> date | None:
