@@ -28,7 +28,7 @@ for (const [name, date] of Object.entries(DATES)) {
 
 captureQueryStates('readings', READINGS_PATH);
 capturePath('readings-playing', READINGS_PATH, pressButton('Odtwórz'));
-capturePath('readings-size', READINGS_PATH, pressButton('Wielkość tekstu czytań'));
+capturePath('readings-size', READINGS_PATH, pressButton('Czcionka czytań'));
 capturePath('readings-formularies', '/readings?date=2027-12-25', pressButton('Formularz Mszy'));
 capturePath('download-completed', READINGS_PATH, async (page) => {
   await pressButton('Pobierz 30 dni')(page);

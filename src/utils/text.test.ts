@@ -17,3 +17,7 @@ test('consecutive one-letter words and titles bind to the next word', () => {
     'dom i\u00a0w\u00a0nim św.\u00a0Anna',
   );
 });
+
+test('a day number stays with its month', () => {
+  expect(insertNonBreakingSpaces('do 7 lutego 2027 roku')).toBe('do 7\u00a0lutego 2027 roku');
+});

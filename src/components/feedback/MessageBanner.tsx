@@ -43,7 +43,7 @@ export function MessageBanner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, trailing ? styles.rowWithTrailing : null]}>
         {!isLargeText && <Icon name={icon} color={foreground} isFilled={tone !== 'warning'} />}
         <View style={styles.text}>
           <AppText variant="label" color={foreground}>
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rowWithTrailing: { gap: spacing.sm, marginLeft: -spacing.xs, marginRight: -spacing.sm },
   text: { flex: 1 },
 });

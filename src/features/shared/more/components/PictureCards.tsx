@@ -74,5 +74,5 @@ const useStyles = createStyles(({ shadows }) => ({
   surface: { flexGrow: 1, borderRadius: radius.card },
   picture: { height: 100, alignItems: 'center', justifyContent: 'flex-end' },
   tallPicture: { height: 116 },
-  label: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: 10 },
+  label: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs, paddingBottom: 10 },
 }));

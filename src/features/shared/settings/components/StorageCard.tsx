@@ -44,7 +44,7 @@ export function StorageCard() {
               : t('settings.storage.emptyHint')}
           </AppText>
         </View>
-        <AppText variant="title">{formatBytes(byteCount)}</AppText>
+        {byteCount > 0 && <AppText variant="title">{formatBytes(byteCount)}</AppText>}
       </View>
       {byteCount > 0 && (
         <LabeledButton
