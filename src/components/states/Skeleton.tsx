@@ -77,6 +77,18 @@ export function ListSkeleton({
   );
 }
 
+/** For a page that starts with a picture and a title. */
+export function HeroSkeleton() {
+  return (
+    <SkeletonGroup>
+      <SkeletonBlock height={220} />
+      <SkeletonBlock width="70%" height={28} />
+      <SkeletonBlock height={100} />
+      <SkeletonBlock height={220} />
+    </SkeletonGroup>
+  );
+}
+
 export function TextSkeleton({ lineCount = 12 }: { lineCount?: number }) {
   return (
     <SurfaceCard>

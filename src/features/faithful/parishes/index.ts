@@ -8,7 +8,6 @@ export { ParishHero, getHeroColor } from './components/ParishHero';
 export { ParishImage, ParishThumbnail } from './components/ParishImage';
 export { ParishOffice, PhoneRow, SickCallRow } from './components/ParishOffice';
 export { ParishSchedule } from './components/ParishSchedule';
-export { ParishSkeleton } from './components/ParishSkeleton';
 export { ParishStreamCard } from './components/ParishStreamCard';
 export { formatAddress, formatDistance, formatMassStart } from './format';
 export { useNearMe } from './hooks/useNearMe';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, QueryView, Screen, ScreenHeader, SurfaceCard } from '@/components';
+import { AppText, HeroSkeleton, QueryView, Screen, ScreenHeader, SurfaceCard } from '@/components';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { EventActions } from '../components/EventActions';
@@ -15,7 +15,7 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>) {
   return (
     <Screen>
       <ScreenHeader title={t('news.events.detailTitle')} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<HeroSkeleton />}>
         {(event) => (
           <>
             <EventBanner event={event} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { HeroScreen, SegmentedControl, useQueryContent } from '@/components';
+import { HeroScreen, HeroSkeleton, SegmentedControl, useQueryContent } from '@/components';
 import {
   ContactActions,
   formatAddress,
@@ -8,7 +8,6 @@ import {
   ParishHero,
   ParishOffice,
   ParishSchedule,
-  ParishSkeleton,
   ParishStreamCard,
   useMyParishId,
   useParishQuery,
@@ -31,7 +30,7 @@ function ParishPage({
   const { t } = useTranslation();
   const refreshParish = useParishRefresh();
   const query = useParishQuery(parishId);
-  const { data: parish, fallback } = useQueryContent({ query, skeleton: <ParishSkeleton /> });
+  const { data: parish, fallback } = useQueryContent({ query, skeleton: <HeroSkeleton /> });
   if (!parish) return <NoParishPage fallback={fallback} />;
 
   const section = SECTIONS.find((name) => name === route.params?.section) ?? 'masses';

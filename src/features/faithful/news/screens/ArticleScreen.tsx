@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   CachedBanner,
   HeroScreen,
+  HeroSkeleton,
   MessageBanner,
   QueryView,
   Screen,
@@ -34,7 +35,9 @@ export function ArticleScreen({ route }: RootScreenProps<'Article'>) {
     return (
       <Screen>
         <ScreenHeader title={t('news.article')} />
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryView query={query} skeleton={<HeroSkeleton />}>
+          {() => null}
+        </QueryView>
       </Screen>
     );
   }

@@ -16,7 +16,6 @@ import { ContactActions } from '../components/ContactActions';
 import { getHeroColor, ParishHero } from '../components/ParishHero';
 import { ParishOffice } from '../components/ParishOffice';
 import { ParishSchedule } from '../components/ParishSchedule';
-import { ParishSkeleton } from '../components/ParishSkeleton';
 import { ParishStreamCard } from '../components/ParishStreamCard';
 import { useParishQuery } from '../hooks/useParishQueries';
 import { useParishRefresh } from '../hooks/useParishRefresh';
@@ -47,14 +46,7 @@ export function ParishDetailScreen({ route }: RootScreenProps<'ParishDetail'>) {
   const refreshParish = useParishRefresh();
   const query = useParishQuery(route.params.parishId);
   const parish = query.data;
-  if (!parish)
-    return (
-      <MissingItemScreen
-        title={t('parishes.detail.title')}
-        query={query}
-        skeleton={<ParishSkeleton />}
-      />
-    );
+  if (!parish) return <MissingItemScreen title={t('parishes.detail.title')} query={query} />;
 
   const deanery = parish.deanery && t('parishes.detail.deanery', { name: parish.deanery });
   const subtitle = [parish.town !== parish.deanery && parish.town, deanery]

@@ -14,7 +14,7 @@ import {
   ScreenScroll,
   StateView,
 } from '@/components';
-import { ParishSkeleton, SickCallRow, useParishQuery } from '@/features/faithful/parishes';
+import { SickCallRow, useParishQuery } from '@/features/faithful/parishes';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useWakeLock } from '@/hooks/useWakeLock';
 import { spacing } from '@/theme';
@@ -32,13 +32,7 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
   useWakeLock();
   useHardwareBack(playerState === 'expanded' ? () => setPlayerState('inline') : undefined);
   if (!parish?.streamUrl)
-    return (
-      <MissingItemScreen
-        title={t('parishes.streams.massStream')}
-        query={query}
-        skeleton={<ParishSkeleton />}
-      />
-    );
+    return <MissingItemScreen title={t('parishes.streams.massStream')} query={query} />;
 
   const { streamUrl } = parish;
   const sickCallPhone = parish.sickCallPhone ?? parish.phone;

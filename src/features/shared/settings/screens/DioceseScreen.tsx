@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, ScreenHeader } from '@/components';
+import { HeroSkeleton, QueryView, Screen, ScreenHeader } from '@/components';
 
 import { DioceseDetails } from '../components/DioceseDetails';
 import { useDioceseQuery } from '../hooks/useDioceseQuery';
@@ -12,7 +12,9 @@ export function DioceseScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('settings.diocese.title')} />
-      <QueryView query={query}>{(diocese) => <DioceseDetails diocese={diocese} />}</QueryView>
+      <QueryView query={query} skeleton={<HeroSkeleton />}>
+        {(diocese) => <DioceseDetails diocese={diocese} />}
+      </QueryView>
     </Screen>
   );
 }
