@@ -34,6 +34,7 @@ export * from './layout/Screen';
 export * from './layout/ScreenFooter';
 export * from './layout/ScreenHeader';
 export * from './layout/ScreenScroll';
+export * from './layout/StatusBarScrim';
 export * from './layout/StepFooter';
 export * from './layout/SurfaceCard';
 export * from './layout/useBottomInset';

@@ -33,6 +33,8 @@ export function ClergyAvatar({ name, photoUrl, size = 48 }: ClergyAvatarProps) {
         <Image
           source={resolveApiUrl(photoUrl)}
           recyclingKey={photoUrl}
+          // A centred crop would cut the head off a portrait.
+          contentPosition="top"
           style={StyleSheet.absoluteFill}
         />
       ) : null}

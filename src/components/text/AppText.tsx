@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useSettingsStore } from '@/services/settings/settingsStore';
@@ -14,6 +14,18 @@ const MAX_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.6,
   cardTitle: 1.7,
 };
+
+const LONG_WORD = /[^ \n-]{14}/;
+// At this size "Przenajświętszej" still fits one line of a list row on the narrowest phone.
+const MAX_LONG_WORD_FONT_SIZE = 26;
+
+/** iOS does not hyphenate, so a heading with a long word stops growing before the word breaks. */
+function getMaxScale(variant: TextVariant, content: ReactNode): number | undefined {
+  const maxScale = MAX_SCALES[variant];
+  if (maxScale && typeof content === 'string' && LONG_WORD.test(content))
+    return Math.max(1, MAX_LONG_WORD_FONT_SIZE / typography[variant].fontSize);
+  return maxScale;
+}
 
 /** Multiplies the size of the `isReading` text inside it. */
 export const ReadingScaleContext = createContext(1);
@@ -33,7 +45,7 @@ export function AppText({
   color = 'textPrimary',
   align,
   isReading = false,
-  maxScale = MAX_SCALES[variant],
+  maxScale: customMaxScale,
   style,
   children,
   ...textProps
@@ -43,6 +55,8 @@ export function AppText({
   const requestedScale = useSettingsStore(
     ({ textScale, readingScale }) => textScale * (isReading ? readingScale * contextScale : 1),
   );
+  const content = typeof children === 'string' ? insertNonBreakingSpaces(children) : children;
+  const maxScale = customMaxScale ?? getMaxScale(variant, content);
   const scale = Math.min(requestedScale, maxScale ?? Infinity);
   const font = typography[variant];
 
@@ -61,7 +75,7 @@ export function AppText({
       ]}
       {...textProps}
     >
-      {typeof children === 'string' ? insertNonBreakingSpaces(children) : children}
+      {content}
     </Text>
   );
 }

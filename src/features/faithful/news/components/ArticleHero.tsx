@@ -1,13 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, ScreenHeader } from '@/components';
+import { IconButton, ScreenHeader, StatusBarScrim } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 import type { Article } from '@/services/api/generated';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
-import { gradients, spacing } from '@/theme';
 
 import { starArticle, unstarArticle } from '../saved/savedActions';
 import { useIsSaved } from '../saved/savedStore';
@@ -15,7 +13,6 @@ import { ArticleCover } from './ArticleCover';
 
 const ASPECT_RATIO = 1.3;
 const MAX_HEIGHT = 360;
-const STATUS_BAR_SCRIM = [gradients.imageScrim[1], gradients.imageScrim[0]] as const;
 
 export function ArticleHero({ article }: { article: Article }) {
   const { t } = useTranslation();
@@ -27,12 +24,7 @@ export function ArticleHero({ article }: { article: Article }) {
   return (
     <View style={[styles.hero, { height, paddingTop: top }]}>
       <ArticleCover article={article} layout="hero" />
-      {article.imageUrl ? (
-        <LinearGradient
-          colors={STATUS_BAR_SCRIM}
-          style={[styles.scrim, { height: top + spacing.xxl }]}
-        />
-      ) : null}
+      {article.imageUrl ? <StatusBarScrim /> : null}
       <ScreenHeader
         trailing={
           <IconButton
@@ -50,5 +42,4 @@ export function ArticleHero({ article }: { article: Article }) {
 
 const styles = StyleSheet.create({
   hero: { overflow: 'hidden' },
-  scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, getChurchStyle, HERO_OVERLAP, StatusLabel } from '@/components';
+import { AppText, getChurchStyle, HERO_OVERLAP, StatusBarScrim, StatusLabel } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 import type { Parish } from '@/services/api/generated';
 import { motif, spacing } from '@/theme';
@@ -12,6 +12,7 @@ import { ParishImage } from './ParishImage';
 
 const ILLUSTRATION_HEIGHT = 164;
 const PHOTO_HEIGHT = 220;
+const MAX_SHORT_NAME_LENGTH = 40;
 
 export function getHeroColor(parishId: number): string {
   return motif.palette[getChurchStyle(parishId).palette].base;
@@ -25,7 +26,7 @@ function PhotoPager({ parish }: { parish: Parish }) {
   const total = parish.photoUrls.length;
 
   return (
-    <View style={{ marginTop: insets.top, marginBottom: spacing.md }}>
+    <View style={{ marginBottom: spacing.md }}>
       <ScrollView
         horizontal
         pagingEnabled
@@ -38,10 +39,11 @@ function PhotoPager({ parish }: { parish: Parish }) {
             key={photoUrl}
             parishId={parish.id}
             photoUrl={photoUrl}
-            style={{ width, height: PHOTO_HEIGHT }}
+            style={{ width, height: insets.top + PHOTO_HEIGHT }}
           />
         ))}
       </ScrollView>
+      <StatusBarScrim />
       {total > 1 && (
         <View style={styles.counter}>
           <StatusLabel
@@ -78,7 +80,11 @@ export function ParishHero({ parish, subtitle, header }: ParishHeroProps) {
         />
       )}
       <View style={styles.text}>
-        <AppText role="heading" variant="headline" color="onBrand">
+        <AppText
+          role="heading"
+          variant={parish.name.length > MAX_SHORT_NAME_LENGTH ? 'title' : 'headline'}
+          color="onBrand"
+        >
           {parish.name}
         </AppText>
         <AppText variant="bodySmall" color="onBrandSecondary">

@@ -23,10 +23,13 @@ export function ParishMapScreen({ route }: RootScreenProps<'ParishMap'>) {
 
   return (
     <Screen>
-      <ScreenHeader title={parish.name} />
+      <ScreenHeader title={t('parishes.catalogue.map')} />
       <ParishMap pins={[parish]} selectedPinId={parish.id} />
       <ScreenFooter>
-        <AppText variant="label" selectable>
+        <AppText variant="cardTitle" maxScale={1.2}>
+          {parish.name}
+        </AppText>
+        <AppText variant="bodySmall" color="textSecondary" maxScale={1.4} selectable>
           {formatAddress(parish)}
         </AppText>
         <LabeledButton

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AppText,
+  Divider,
   MessageBanner,
   ReadingScaleContext,
   SectionHeader,
@@ -40,6 +41,7 @@ export function StreamReadings({ parishId }: { parishId: number }) {
         <AppText variant="label" maxScale={1.6}>
           {formulary.celebrationName}
         </AppText>
+        <Divider />
         <ReadingScaleContext value={isLargeText ? 1 : LARGE_TYPE_SCALE}>
           <FormularySections formulary={formulary} />
         </ReadingScaleContext>

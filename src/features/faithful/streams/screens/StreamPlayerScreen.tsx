@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  AppText,
   IconButton,
   LabeledButton,
   ListGroup,
@@ -48,7 +49,7 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
   return (
     <Screen>
       <ScreenHeader
-        title={parish.name}
+        title={t('parishes.schedule.stream')}
         trailing={
           !hasFailed && (
             <IconButton
@@ -85,7 +86,17 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
               secondaryAction={browserAction}
             />
           ) : (
-            <View style={styles.browserButton}>{browserButton}</View>
+            <>
+              <View style={styles.parish}>
+                <AppText role="heading" variant="cardTitle">
+                  {parish.name}
+                </AppText>
+                <AppText variant="bodySmall" color="textSecondary">
+                  {parish.town}
+                </AppText>
+              </View>
+              {browserButton}
+            </>
           )}
           <StreamIntentions parishId={parish.id} />
           {sickCallPhone ? (
@@ -100,4 +111,4 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
   );
 }
 
-const styles = StyleSheet.create({ browserButton: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({ parish: { marginTop: spacing.sm } });
