@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { AppPressable } from '../buttons/AppPressable';
@@ -19,9 +20,10 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Up to three short options. They wrap onto further lines when the text is large. */
+/** Up to four short options. They wrap onto further lines when they do not fit. */
 export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const hasTwoColumns = useLayout().isCompact && options.length === 4;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -33,7 +35,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, hasTwoColumns && styles.column, isSelected && styles.selected]}
           >
             <AppText
               variant="label"
@@ -62,9 +64,10 @@ const useStyles = createStyles(({ colors }) => ({
     maxWidth: '100%',
     minHeight: sizes.minTouchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs,
     borderRadius: radius.md,
   },
+  column: { minWidth: '50%' },
   selected: { backgroundColor: colors.primary },
 }));

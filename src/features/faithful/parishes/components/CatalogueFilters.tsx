@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, ChoiceChip, SearchField, SegmentedControl } from '@/components';
+import { FilterChips, SearchField, SegmentedControl } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
 
 import { SEARCH_FIELDS, type ParishFilter } from '../parishSearch';
 
@@ -13,6 +14,9 @@ interface CatalogueFiltersProps {
 
 export function CatalogueFilters({ filter, onChange }: CatalogueFiltersProps) {
   const { t } = useTranslation();
+  const { isCompact, isLargeText } = useLayout();
+  // The chips would take two rows on a narrow phone.
+  const TypeControl = isCompact && !isLargeText ? SegmentedControl : FilterChips;
 
   return (
     <>
@@ -32,16 +36,12 @@ export function CatalogueFilters({ filter, onChange }: CatalogueFiltersProps) {
           onChange={(searchField) => onChange({ ...filter, searchField })}
         />
       )}
-      <ChipGroup>
-        {TYPES.map((type) => (
-          <ChoiceChip
-            key={type}
-            label={t(`parishes.catalogue.type.${type}`)}
-            isSelected={filter.type === type}
-            onPress={() => onChange({ ...filter, type })}
-          />
-        ))}
-      </ChipGroup>
+      <TypeControl
+        label={t('parishes.catalogue.typeLabel')}
+        options={TYPES.map((value) => ({ value, label: t(`parishes.catalogue.type.${value}`) }))}
+        value={filter.type}
+        onChange={(type) => onChange({ ...filter, type })}
+      />
     </>
   );
 }

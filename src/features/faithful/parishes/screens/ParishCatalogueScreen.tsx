@@ -64,7 +64,7 @@ export function ParishCatalogueScreen({ navigation, route }: RootScreenProps<'Pa
   return (
     <Screen>
       <ScreenHeader
-        title={t(isPickMode ? 'parishes.catalogue.pickTitle' : 'common.more.parishes')}
+        title={t(isPickMode ? 'parishes.catalogue.pickTitle' : 'parishes.catalogue.title')}
         trailing={<ViewToggle isMapShown={isMapShown} onPress={() => setIsMapShown(!isMapShown)} />}
       />
       {isMapShown ? (
