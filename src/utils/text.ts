@@ -1,5 +1,5 @@
 const collator = new Intl.Collator('pl');
-const PREFIX_WORD = /^[„(]?(?:[aiouwz]|\d{1,2}|godz\.|św\.|bł\.|ks\.|bp|ul\.)$/i;
+const PREFIX_WORD = /^[„(]?(?:[aiouwz]|\d{1,2}|[IVX]{1,3}|godz\.|św\.|bł\.|ks\.|bp|ul\.)$/i;
 
 export const comparePolish = collator.compare;
 
@@ -20,7 +20,7 @@ export function createSearchMatcher(searchTerm: string): (foldedText: string) =>
   return (foldedText) => words.every((word) => foldedText.includes(word));
 }
 
-/** Polish typography never ends a line with a one-letter word, a day number or "św.". */
+/** Polish typography never ends a line with a one-letter word, a short number or "św.". */
 export function insertNonBreakingSpaces(text: string): string {
   return text.replace(/(\S+) /g, (match, word: string) =>
     PREFIX_WORD.test(word) ? `${word}\u00a0` : match,

@@ -13,18 +13,24 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
+interface ScreenHeaderProps extends HeaderProps {
+  titleColor?: ColorName;
+  /** For a pager, whose footer has a Back button of its own. */
+  hasCloseButton?: boolean;
+}
+
 /** The header of a stack screen. */
-export function ScreenHeader({
-  title,
-  titleColor,
-  trailing,
-}: HeaderProps & { titleColor?: ColorName }) {
+export function ScreenHeader({ title, titleColor, hasCloseButton, trailing }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <View style={styles.header}>
-      <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
+      <IconButton
+        icon={hasCloseButton ? 'x' : 'arrow-left'}
+        label={t(hasCloseButton ? 'common.close' : 'common.back')}
+        onPress={() => navigation.goBack()}
+      />
       <View style={styles.title}>
         {title ? (
           <AppText role="heading" variant="title" color={titleColor} maxScale={1.3}>

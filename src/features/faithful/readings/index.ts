@@ -2,6 +2,7 @@ export { CelebrationPage } from './components/CelebrationPage';
 export { DayScroll } from './components/DayScroll';
 export { FormularyPicker } from './components/FormularyPicker';
 export { CrossDivider, FormularySections } from './components/FormularySections';
+export { PastDayBanner } from './components/PastDayBanner';
 export { ReadingSection } from './components/ReadingSection';
 export { findGospel } from './formularies';
 export { useSelectedFormulary } from './hooks/useSelectedFormulary';

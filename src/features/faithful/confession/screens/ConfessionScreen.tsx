@@ -14,7 +14,7 @@ export function ConfessionScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title={t('prayer.confession.title')} />
+      <ScreenHeader title={t('prayer.confession.title')} hasCloseButton />
       {steps?.length ? (
         <ConfessionStepper steps={steps} query={stepsQuery} />
       ) : (

@@ -9,6 +9,7 @@ import {
 } from 'react-native-keyboard-controller';
 
 import { AppText, Screen, ScreenHeader, StepFooter, StepProgress } from '@/components';
+import { PastDayBanner } from '@/features/faithful/readings';
 import { useLayout } from '@/hooks/useLayout';
 import type { DayBundle } from '@/services/api/generated';
 import { colors, spacing, ThemeContext, themes, useTheme } from '@/theme';
@@ -32,7 +33,7 @@ export function LectioPager({
   initialStep: LectioStep;
 }) {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
+  const { goBack, navigate } = useNavigation();
   const theme = useTheme();
   const { isLargeText } = useLayout();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -55,6 +56,7 @@ export function LectioPager({
         )}
         <ScreenHeader
           title={t('liturgy.today.lectio')}
+          hasCloseButton
           trailing={
             !isLargeText && (
               <AppText aria-hidden variant="bodySmall" color="textSecondary">
@@ -71,6 +73,10 @@ export function LectioPager({
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.content}
         >
+          <PastDayBanner
+            date={bundle.day.date}
+            onDateChange={(date) => navigate('Lectio', { date })}
+          />
           <StepContent step={step} bundle={bundle} />
         </KeyboardAwareScrollView>
         <StepFooter

@@ -47,7 +47,7 @@ export function LiturgicalHero({ date, name, color, note }: LiturgicalHeroProps)
           variant={isLongName ? 'title' : 'heroTitle'}
           style={{ color: onHero }}
         >
-          {name.replace(/\b([IVX]{1,3}) /, '$1\u00a0')}
+          {name}
         </AppText>
         {note ? (
           <AppText variant="badge" style={{ color: onHeroAccent }}>
