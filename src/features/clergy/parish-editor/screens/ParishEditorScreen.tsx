@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import {
   HeroScreen,
+  HeroSkeleton,
   Screen,
   ScreenHeader,
   ScreenScroll,
   SegmentedControl,
   SurfaceCard,
 } from '@/components';
-import { getHeroColor, ParishHero, ParishSkeleton } from '@/features/faithful/parishes';
+import { getHeroColor, ParishHero } from '@/features/faithful/parishes';
 import { useToday } from '@/hooks/useClock';
 import { useRouteDate } from '@/hooks/useRouteDate';
 import { spacing } from '@/theme';
@@ -34,7 +35,7 @@ export function ParishEditorScreen({ navigation, route }: ClergyScreenProps<'Par
   const { data: content, fallback } = useEditorContent({
     query,
     requiresConnection: true,
-    skeleton: <ParishSkeleton />,
+    skeleton: <HeroSkeleton />,
   });
   if (!content)
     return (

@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { CachedBanner, HeroScreen, Screen, ScreenScroll, useQueryContent } from '@/components';
+import {
+  CachedBanner,
+  HeroScreen,
+  Screen,
+  ScreenScroll,
+  TabHeader,
+  useQueryContent,
+} from '@/components';
 import { useDayBundleQuery } from '@/features/faithful/day-bundles';
 import { ResolutionCard } from '@/features/faithful/lectio';
 import { NextMassCard } from '@/features/faithful/my-parish';
@@ -26,13 +33,15 @@ export function TodayScreen() {
     skeleton: <TodaySkeleton />,
   });
   const chosenSaint = useChosenSaint(bundle);
+  const hasFailed = Boolean(bundleQuery.error);
   const hasParish = useMyParishId() !== undefined;
   if (!bundle)
     return (
       <Screen>
+        {hasFailed && <TabHeader title={t('common.tabs.today')} />}
         <ScreenScroll>
           {/* Mass times are cached apart from the day, so they can still be known. */}
-          {Boolean(bundleQuery.error) && hasParish && <NextMassCard />}
+          {hasFailed && hasParish && <NextMassCard />}
           {fallback}
         </ScreenScroll>
       </Screen>
@@ -52,7 +61,7 @@ export function TodayScreen() {
           date={today}
           name={chosenSaint?.celebrationName ?? day.name}
           color={color}
-          note={notes.filter(Boolean).join(' · ')}
+          note={notes.filter(Boolean).join('\n')}
         />
       }
       statusBarStyle={statusBarStyle}
