@@ -10,6 +10,8 @@ import { AppText } from '../text/AppText';
 import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import type { ChoiceProps } from './SegmentedControl';
 
+const MIN_CHIP_GROUP_WIDTH = 340;
+
 interface ChoiceChipProps {
   label: string;
   onPress: () => void;
@@ -48,13 +50,13 @@ export function ChipGroup({ children }: { children: ReactNode }) {
   return <View style={useStyles().group}>{children}</View>;
 }
 
-/** Chips with one selection. At large text they would fill the screen, so one opens a sheet. */
+/** Chips with one selection. Where they would fill the screen, a single chip opens a sheet. */
 export function FilterChips<Value>(props: ChoiceProps<Value>) {
   const { label, options, value, onChange } = props;
-  const { isLargeText } = useLayout();
+  const { width, fontScale } = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  if (isLargeText) {
+  if (width / fontScale < MIN_CHIP_GROUP_WIDTH) {
     const selectedLabel = options.find((option) => option.value === value)?.label ?? label;
     return (
       <>

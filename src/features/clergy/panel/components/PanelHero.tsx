@@ -17,10 +17,12 @@ export function PanelHero({ name, hasGreeting }: { name?: string; hasGreeting: b
 
   return (
     <GradientSurface style={{ paddingTop: top }}>
-      <RadiantRose
-        size={ROSE_SIZE}
-        style={[styles.rose, { top: top + spacing.xs, right: visibleRoseWidth - ROSE_SIZE }]}
-      />
+      {hasGreeting && (
+        <RadiantRose
+          size={ROSE_SIZE}
+          style={[styles.rose, { top: top + spacing.xs, right: visibleRoseWidth - ROSE_SIZE }]}
+        />
+      )}
       <ScreenHeader title={t('clergy.panel.title')} titleColor="onBrand" />
       {hasGreeting ? (
         <View style={[styles.greeting, { paddingRight: visibleRoseWidth + spacing.xs }]}>

@@ -8,15 +8,27 @@ import { formatDate } from '@/i18n/format';
 import type { LiturgicalDay } from '@/services/api/generated';
 import { liturgicalColors, radius, spacing, useTheme } from '@/theme';
 
+const ROSE_SIZE = 132;
+
 export function DayBanner({ day }: { day: LiturgicalDay }) {
   const { t } = useTranslation();
-  const { isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
+  const visibleRoseWidth = isCompact ? 52 : 94;
   const { heroGradient, onHero, onHeroAccent } = liturgicalColors[day.color][useTheme().scheme];
   const weekday = day.date === useToday() ? t('common.today') : formatDate(day.date, 'weekday');
 
   return (
-    <GradientSurface colors={heroGradient} style={[styles.banner, !isLargeText && styles.withRose]}>
-      {!isLargeText && <RadiantRose size={132} palette={day.color} style={styles.rose} />}
+    <GradientSurface
+      colors={heroGradient}
+      style={[styles.banner, !isLargeText && { paddingRight: visibleRoseWidth + spacing.xs }]}
+    >
+      {!isLargeText && (
+        <RadiantRose
+          size={ROSE_SIZE}
+          palette={day.color}
+          style={[styles.rose, { right: visibleRoseWidth - ROSE_SIZE }]}
+        />
+      )}
       <AppText variant="overline" maxScale={1.7} style={{ color: onHeroAccent }}>
         {`${formatDate(day.date, 'dayMonth')} · ${weekday}`}
       </AppText>
@@ -36,6 +48,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  withRose: { paddingRight: 100 },
-  rose: { position: 'absolute', right: -38 },
+  rose: { position: 'absolute' },
 });
