@@ -6,7 +6,7 @@ import { createStyles, radius, sizes, spacing } from '@/theme';
 import { AppPressable } from '../buttons/AppPressable';
 import { AppText } from '../text/AppText';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
   description?: string;

@@ -8,7 +8,7 @@ import type { WarsawTime } from '@/utils/warsawTime';
 import type { MassFilter, TimeWindow } from './massFilter';
 
 /** A parish church, or a filial church when `churchName` is set. */
-export interface ChurchEntry {
+interface ChurchEntry {
   key: string;
   parish: Parish;
   churchName: string | null;

@@ -12,7 +12,7 @@ export interface TileBadge {
   description: string;
 }
 
-export type TileBadges = Partial<Record<Tile['route'], TileBadge>>;
+type TileBadges = Partial<Record<Tile['route'], TileBadge>>;
 
 export function useTileBadges(): TileBadges {
   const { t } = useTranslation();
