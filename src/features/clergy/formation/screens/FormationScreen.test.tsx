@@ -19,8 +19,8 @@ test('lists upcoming sessions before past ones, in Warsaw time', async () => {
   const startLines = await screen.findAllByText(/, \d+:00/);
 
   expect(startLines.map((line) => line.props.children)).toEqual([
-    '13 February, 10:00',
-    '9 January, 10:00',
+    '13\u00a0February, 10:00',
+    '9\u00a0January, 10:00',
   ]);
 });
 

@@ -84,8 +84,8 @@ test('earlier resolutions are listed newest first, without blank ones', async ()
   await renderScreen(ResolutionsScreen);
 
   expect(screen.getAllByText(/February/).map((date) => date.props.children)).toEqual([
-    '3 February 2027',
-    '1 February 2027',
+    '3\u00a0February 2027',
+    '1\u00a0February 2027',
   ]);
 });
 

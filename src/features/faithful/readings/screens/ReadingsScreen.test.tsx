@@ -212,11 +212,11 @@ test("a chosen memorial gives its name and colour to the weekday's readings", as
 });
 
 test("readings left open past midnight offer today's", async () => {
-  setNow('2027-02-03T22:59:00Z');
+  setNow('2027-02-03T22:59:59Z');
   const formularies = [createFormulary({ celebrationName: 'Czwartek' })];
   mockBundles([createBundle(), createBundle({ date: '2027-02-04', formularies })]);
   await renderReadings();
-  await act(() => jest.advanceTimersByTime(60_000));
+  await act(() => jest.advanceTimersByTime(1_000));
 
   await pressButton('Show today');
 
