@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { createStyles, radius, sizes, spacing, useTheme, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from '../icons/Icon';
@@ -39,6 +40,7 @@ export function LabeledButton({
 }: LabeledButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   const color = LABEL_COLORS[variant];
 
   return (
@@ -49,7 +51,9 @@ export function LabeledButton({
       {...pressableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} size={22} color={color} isFilled={isIconFilled} />}
+      {icon && !isLoading && !isLargeText && (
+        <Icon name={icon} size={22} color={color} isFilled={isIconFilled} />
+      )}
       <AppText
         variant={size === 'pill' ? 'label' : 'button'}
         color={color}

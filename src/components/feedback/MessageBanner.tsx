@@ -36,6 +36,7 @@ export function MessageBanner({
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
   const { foreground, background } = TONES[tone];
+  const maxScale = trailing ? 1.5 : undefined;
 
   return (
     <View
@@ -46,10 +47,14 @@ export function MessageBanner({
       <View style={[styles.row, trailing ? styles.rowWithTrailing : null]}>
         {!isLargeText && <Icon name={icon} color={foreground} isFilled={tone !== 'warning'} />}
         <View style={styles.text}>
-          <AppText variant="label" color={foreground}>
+          <AppText variant="label" color={foreground} maxScale={maxScale}>
             {title}
           </AppText>
-          {message ? <AppText variant="bodySmall">{message}</AppText> : null}
+          {message ? (
+            <AppText variant="bodySmall" maxScale={maxScale}>
+              {message}
+            </AppText>
+          ) : null}
         </View>
         {trailing}
       </View>

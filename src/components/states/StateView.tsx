@@ -10,6 +10,8 @@ import { AppText } from '../text/AppText';
 import { StateArch } from './StateArch';
 
 const SHORT_SCREEN_HEIGHT = 740;
+// At font scale 1. Below it, the arch would push the action off the screen.
+const MIN_HEIGHT_WITH_ARCH = 420;
 
 export interface StateViewProps {
   title: string;
@@ -31,21 +33,23 @@ export function StateView({
   secondaryAction,
 }: StateViewProps) {
   const { height } = useWindowDimensions();
-  const { isLargeText } = useLayout();
+  const { fontScale, isLargeText } = useLayout();
 
   return (
     <View style={styles.state}>
-      <StateArch
-        width={isLargeText || height < SHORT_SCREEN_HEIGHT ? 130 : 240}
-        icon={icon}
-        artwork={artwork}
-      />
+      {height / fontScale >= MIN_HEIGHT_WITH_ARCH && (
+        <StateArch
+          width={isLargeText || height < SHORT_SCREEN_HEIGHT ? 130 : 240}
+          icon={icon}
+          artwork={artwork}
+        />
+      )}
       <View style={styles.text}>
         <AppText role="heading" variant="headline" align="center">
           {title}
         </AppText>
         {message ? (
-          <AppText color="textSecondary" align="center">
+          <AppText color="textSecondary" align="center" maxScale={1.7}>
             {message}
           </AppText>
         ) : null}

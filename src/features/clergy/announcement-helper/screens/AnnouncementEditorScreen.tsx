@@ -11,6 +11,7 @@ import {
   useBottomInset,
   useQueryContent,
 } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
 import { useSettingsStore } from '@/services/settings/settingsStore';
 import { createStyles, radius, spacing, typography } from '@/theme';
 import type { ClergyScreenProps } from '@/types/routes/clergy';
@@ -24,6 +25,7 @@ export function AnnouncementEditorScreen({
   route,
 }: ClergyScreenProps<'AnnouncementEditor'>) {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const textScale = useSettingsStore((settings) => settings.textScale);
@@ -40,7 +42,7 @@ export function AnnouncementEditorScreen({
         style={styles.container}
       >
         <ScreenHeader
-          title={t('clergy.announcements.editorTitle')}
+          title={isLargeText ? undefined : t('clergy.announcements.editorTitle')}
           trailing={
             <LabeledButton
               size="pill"

@@ -87,7 +87,7 @@ export function ParishHero({ parish, subtitle, header }: ParishHeroProps) {
         >
           {parish.name}
         </AppText>
-        <AppText variant="bodySmall" color="onBrandSecondary">
+        <AppText variant="bodySmall" color="onBrandSecondary" maxScale={1.5}>
           {subtitle}
         </AppText>
       </View>
