@@ -79,6 +79,8 @@ capturePath('settings-denied', '/settings', async (page) => {
   await expect(page.getByText('Powiadomienia są wyłączone')).toBeVisible();
 });
 capturePath('settings-clear', '/readings', async (page) => {
+  await page.getByRole('button', { name: 'Pobierz 30 dni' }).click();
+  await expect(page.getByText('30/30')).toBeVisible();
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Usuń pobrane' }).click();
 });

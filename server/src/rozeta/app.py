@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from rozeta.admin.app import mount_admin
+from rozeta.core.cached_route import CacheHitMiddleware
 from rozeta.core.database import SessionFactory, create_database_engine, create_session_factory
 from rozeta.core.dependencies import AppContext
 from rozeta.core.error_handlers import add_error_handlers
@@ -63,6 +64,7 @@ def create_app(
     )
     app = create_api()
     app.state.context = context
+    app.add_middleware(CacheHitMiddleware, cache=context.response_cache)
     app.mount(MEDIA_URL_PREFIX, PublicMediaFiles(directory=context.storage.public.directory))
     mount_admin(app, context)
     return app

@@ -10,9 +10,10 @@ from collections.abc import Callable, Coroutine, Hashable
 
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from rozeta.core.dependencies import get_context
-from rozeta.core.response_cache import CacheEntry
+from rozeta.core.response_cache import CacheEntry, ResponseCache
 
 SEARCH_PARAMETER = "q"
 MAX_CACHED_QUERY_BYTES = 1024
@@ -44,11 +45,19 @@ def create_response(request: Request, entry: CacheEntry) -> Response:
     return Response(body, headers=headers, media_type="application/json")
 
 
+def get_url_key(request: Request) -> Hashable:
+    return request.scope["path"], request.scope["query_string"]
+
+
+def get_minute_key(request: Request) -> Hashable:
+    return get_url_key(request), int(time.time() // 60)
+
+
 class CachedRoute(APIRoute):
     """For responses that depend only on the URL and the stored content."""
 
     def get_cache_key(self, request: Request) -> Hashable:
-        return request.scope["path"], request.scope["query_string"]
+        return get_url_key(request)
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[None, None, Response]]:
         handle_uncached = super().get_route_handler()
@@ -73,4 +82,20 @@ class MinuteCachedRoute(CachedRoute):
     """For responses that also depend on the clock: an entry expires when the minute ends."""
 
     def get_cache_key(self, request: Request) -> Hashable:
-        return super().get_cache_key(request), int(time.time() // 60)
+        return get_minute_key(request)
+
+
+class CacheHitMiddleware:
+    """Answers cache hits before route matching, which would take most of their time."""
+
+    def __init__(self, app: ASGIApp, cache: ResponseCache) -> None:
+        self.app = app
+        self.cache = cache
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        handler = self.app
+        if scope["type"] == "http" and is_cacheable(request := Request(scope)):
+            entry = self.cache.find_current_entry(get_url_key(request), get_minute_key(request))
+            if entry:
+                handler = create_response(request, entry)
+        await handler(scope, receive, send)

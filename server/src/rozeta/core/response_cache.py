@@ -76,9 +76,16 @@ class ResponseCache:
 
     async def get_revisions(self) -> Revisions:
         """Return the content revisions, reread at most once per poll interval."""
-        if time.monotonic() - self._polled_at >= self._poll_interval_seconds:
+        if self._is_poll_due():
             await self._revision_polls.run_once(None, self._poll_revisions)
         return self._revisions
+
+    def find_current_entry(self, *keys: Hashable) -> CacheEntry | None:
+        """Return the entry of one of `keys`, unless the revisions must be reread first."""
+        if self._is_poll_due():
+            return None
+        entries = (self._entries.get((self._generation, key)) for key in keys)
+        return next(filter(None, entries), None)
 
     async def get_entry(
         self, key: Hashable, load_body: Callable[[], Coroutine[None, None, bytes]]
@@ -96,6 +103,9 @@ class ResponseCache:
             return entry
 
         return await self._entry_loads.run_once(versioned_key, load_entry)
+
+    def _is_poll_due(self) -> bool:
+        return time.monotonic() - self._polled_at >= self._poll_interval_seconds
 
     async def _poll_revisions(self) -> None:
         started_at = time.monotonic()
