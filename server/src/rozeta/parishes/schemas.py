@@ -44,7 +44,11 @@ class Parish(Schema):
     updated_at: datetime.datetime
 
 
-class MassTime(Schema):
+# A response holds thousands of times or occurrences, and a slotted dataclass is far cheaper than
+# a model.
+@with_config(Schema.model_config)
+@dataclass(slots=True)
+class MassTime:
     id: int
     parish_id: int
     church_id: int | None
@@ -62,7 +66,6 @@ class MassTime(Schema):
     is_streamed: bool
 
 
-# A response holds thousands of these, and a slotted dataclass is far cheaper than a model.
 @with_config(Schema.model_config)
 @dataclass(slots=True)
 class MassOccurrence:

@@ -1,5 +1,6 @@
 """Parishes, their churches and their weekly times."""
 
+from dataclasses import fields
 from datetime import datetime
 
 from sqlalchemy import select
@@ -11,6 +12,7 @@ from rozeta.core.storage import get_media_url
 from rozeta.core.validation import validate_coordinate_pair, validate_range
 from rozeta.parishes import schemas
 from rozeta.parishes.models import Church, MassTime, Parish, ScheduleCell, ServiceTime
+from rozeta.parishes.occurrences import ROW_BATCH_SIZE
 from rozeta.parishes.streams import list_streams
 from rozeta.parishes.types import LAST_WEEK_OF_MONTH, SATURDAY, SUNDAY, ServiceKind
 
@@ -84,15 +86,12 @@ def list_mass_times(
     session: Session, *, parish_id: int | None, kind: ServiceKind
 ) -> list[schemas.MassTime]:
     # Plain columns load several times faster than ORM records.
-    names = tuple(schemas.MassTime.model_fields)
-    query = select(*(getattr(MassTime, name) for name in names)).filter_by(kind=kind)
+    columns = (getattr(MassTime, field.name) for field in fields(schemas.MassTime))
+    query = select(*columns).filter_by(kind=kind).execution_options(yield_per=ROW_BATCH_SIZE)
     if parish_id is not None:
         query = query.filter_by(parish_id=parish_id)
     query = query.order_by(MassTime.parish_id, MassTime.weekday, MassTime.time, MassTime.id)
-    return [
-        schemas.MassTime.model_validate(dict(zip(names, row, strict=True)))
-        for row in session.execute(query)
-    ]
+    return [schemas.MassTime(*row) for row in session.execute(query)]
 
 
 def validate_church(*, church: Church) -> None:
