@@ -3,7 +3,7 @@
 import threading
 import unicodedata
 
-from passlib.context import CryptContext
+from passlib.context import CryptContext  # type: ignore[import-untyped]
 
 from rozeta.core.errors import InvalidInputError
 
