@@ -26,7 +26,7 @@ export function PanelTile({ tile, subtitle, badge, isFullWidth, onPress }: Panel
 
   return (
     <SurfaceCard
-      aria-label={hasBadge ? `${label}, ${badge.description}` : label}
+      aria-label={[label, subtitle, hasBadge && badge.description].filter(Boolean).join(', ')}
       onPress={onPress}
       style={isFullWidth ? styles.fullWidthTile : styles.tile}
     >
@@ -66,7 +66,12 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: 14,
     paddingBottom: spacing.sm,
   },
-  fullWidthTile: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  fullWidthTile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
   label: { flexGrow: 1, justifyContent: 'center' },
   fullWidthLabel: { flex: 1 },
   badge: {

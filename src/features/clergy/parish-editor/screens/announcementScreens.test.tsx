@@ -36,7 +36,9 @@ test('the tile counts the unconfirmed feasts of 30 days', async () => {
   mockEditorApi({ days: [createDayHours(), createDayHours({ date: '2027-03-25' })] });
   await renderScreen(ClergyPanelScreen);
 
-  expect(await screen.findByLabelText('Parish page, 1 to confirm')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText('Parish page, Announcements, intentions and hours, 1 to confirm'),
+  ).toBeOnTheScreen();
 });
 
 test('the panel has no editor tile without the permission', async () => {
