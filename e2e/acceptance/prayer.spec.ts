@@ -48,7 +48,7 @@ test('Lectio belongs to the Annunciation on the day of its transfer', async ({ p
   await page.goto('/');
   await pressButton(page, 'Lectio Divina');
   await expect(page.getByTestId('section-gospel')).not.toContainText(gospel.text);
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Close');
 
   await page.clock.fastForward('02:00:00');
   await expect(getHeading(page, 'Zwiastowanie Pańskie')).toBeVisible();

@@ -75,6 +75,8 @@ captureQueryStates('parish-catalogue', '/parishes');
 capturePath('parish-catalogue-pick', '/parishes?mode=pick', (page) => search(page, 'bilgoraj'));
 capturePath('parish-catalogue-empty', '/parishes', (page) => search(page, 'Gdańsk'));
 capturePath('parish-catalogue-map', '/parishes', async (page) => {
+  const largeTextFilter = page.getByRole('button', { name: /^Rodzaj kościoła/ });
+  if (await largeTextFilter.isVisible()) await largeTextFilter.click();
   await page.getByRole('radio', { name: 'Sanktuaria' }).click();
   await pressButton(page, 'Mapa');
   await page.getByTestId('map').getByRole('button').last().click();
