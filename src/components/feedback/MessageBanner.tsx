@@ -36,7 +36,7 @@ export function MessageBanner({
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
   const { foreground, background } = TONES[tone];
-  const maxScale = trailing ? 1.5 : undefined;
+  const maxScale = trailing ? 1.5 : 1.7;
 
   return (
     <View

@@ -9,6 +9,9 @@ import { ArchIcon } from '../motif/ArchIcon';
 import { AppText } from '../text/AppText';
 import { rowStyles } from './rowStyles';
 
+// The limit of `cardTitle`, so that a subtitle never outgrows its title.
+const MAX_SCALE = 1.7;
+
 export interface RowContentProps {
   title: string;
   titleVariant?: 'listLabel' | 'label' | 'cardTitle';
@@ -38,9 +41,14 @@ export function RowContent({
             {overline}
           </AppText>
         ) : null}
-        <AppText variant={titleVariant}>{title}</AppText>
+        <AppText
+          variant={titleVariant}
+          maxScale={titleVariant === 'cardTitle' ? undefined : MAX_SCALE}
+        >
+          {title}
+        </AppText>
         {subtitle ? (
-          <AppText variant="bodySmall" color="textSecondary">
+          <AppText variant="bodySmall" color="textSecondary" maxScale={MAX_SCALE}>
             {subtitle}
           </AppText>
         ) : null}

@@ -15,7 +15,7 @@ const MAX_SCALES: Partial<Record<TextVariant, number>> = {
   cardTitle: 1.7,
 };
 
-const LONG_WORD = /[^ \n-]{14}/;
+const LONG_WORD = /[^ \n-]{13}/;
 // At this size "Przenajświętszej" still fits one line of a list row on the narrowest phone.
 const MAX_LONG_WORD_FONT_SIZE = 26;
 

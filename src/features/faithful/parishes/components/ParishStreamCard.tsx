@@ -12,7 +12,7 @@ import { LiveBadge } from './LiveBadge';
 export function ParishStreamCard({ parishId }: { parishId: number }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { isLargeText } = useLayout();
+  const { isCompact } = useLayout();
   const today = useToday();
   const stream = useParishStream(parishId);
   const nextStart = stream?.nextMass ? formatMassStart(stream.nextMass, today) : undefined;
@@ -24,7 +24,7 @@ export function ParishStreamCard({ parishId }: { parishId: number }) {
         title={t('parishes.streams.massStream')}
         titleVariant="label"
         subtitle={stream?.streamLiveNow ? t('parishes.streams.inProgress') : nextStart}
-        trailing={stream?.streamLiveNow && !isLargeText && <LiveBadge />}
+        trailing={stream?.streamLiveNow && !isCompact && <LiveBadge />}
         onPress={() => navigate('StreamPlayer', { parishId })}
       />
     </ListGroup>
