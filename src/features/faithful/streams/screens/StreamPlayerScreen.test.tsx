@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { BackHandler } from 'react-native';
 
 import { setNow } from '@test/clock';
 import { createBundle, createFormulary, createSection, mockBundles } from '@test/factories/liturgy';
@@ -111,4 +112,14 @@ test('a Mass that runs past midnight keeps the readings of its own date', async 
   await renderPlayer('2027-02-03T23:10:00Z');
 
   expect(await screen.findByText('Słowo na dziś')).toBeOnTheScreen();
+});
+
+test("Android's back button leaves full screen", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderPlayer();
+  await fireEvent.press(screen.getByRole('button', { name: 'Full screen' }));
+
+  await act(() => addListener.mock.lastCall[1]());
+
+  expect(screen.getByRole('button', { name: 'Full screen' })).toBeOnTheScreen();
 });
