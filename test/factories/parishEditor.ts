@@ -34,15 +34,13 @@ export function mockEditorApi({ announcements = [], intentions = [], days = [] }
   apiMock
     .onGet('/parishes/1/editable-content')
     .reply(200, { parish: createParish(), announcements, intentions, days });
-  apiMock
-    .onGet('/announcement-template')
-    .reply(({ params: { date } }) => [
-      200,
-      {
-        ...createTemplate(date),
-        publishedBody: announcements.find((item) => item.weekOf === date)?.body ?? null,
-      },
-    ]);
+  apiMock.onGet('/announcement-template').reply(({ params: { date } }) => [
+    200,
+    {
+      ...createTemplate(date),
+      publishedBody: announcements.find((item) => item.weekOf === date)?.body ?? null,
+    },
+  ]);
   for (const day of days) apiMock.onGet(`/parishes/1/hours/${day.date}`).reply(200, day);
 }
 
