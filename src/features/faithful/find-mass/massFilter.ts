@@ -1,4 +1,5 @@
 import { addDays } from '@/utils/dates';
+import { EVE_START_TIME } from '@/utils/eveMass';
 
 /** HH:mm bounds, both inclusive. */
 export interface TimeWindow {
@@ -40,7 +41,6 @@ export function selectDate(filter: MassFilter, date: string): MassFilter {
   return { ...filter, weekdays: [], date };
 }
 
-/** A Mass on the previous evening fulfils the obligation (can. 1248 §1). 16:00 is its safe start. */
 export function createEveFilter(holyDayDate: string): MassFilter {
-  return { ...DEFAULT_FILTER, date: addDays(holyDayDate, -1), fromTime: '16:00' };
+  return { ...DEFAULT_FILTER, date: addDays(holyDayDate, -1), fromTime: EVE_START_TIME };
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -6,6 +7,7 @@ import {
   MessageBanner,
   ReadingScaleContext,
   SectionHeader,
+  SegmentedControl,
   SurfaceCard,
   TextSkeleton,
 } from '@/components';
@@ -18,15 +20,16 @@ import {
 } from '@/features/faithful/readings';
 import { useToday } from '@/hooks/useClock';
 import { useLayout } from '@/hooks/useLayout';
+import { formatDate } from '@/i18n/format';
+import { capitalizeText } from '@/utils/text';
+
+import { listReadingDates } from '../readingDates';
 
 const LARGE_TYPE_SCALE = 1.25;
 
-export function StreamReadings({ parishId }: { parishId: number }) {
+function LargeTypeReadings({ date }: { date: string }) {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
-  const today = useToday();
-  // A vigil that runs past midnight keeps its readings.
-  const date = useParishStream(parishId)?.currentMass?.date ?? today;
   const { data: bundle, isFetching } = useDayBundleQuery(date);
   const formulary = useSelectedFormulary(bundle);
 
@@ -35,7 +38,6 @@ export function StreamReadings({ parishId }: { parishId: number }) {
     return <MessageBanner tone="info" title={t('parishes.streams.noReadings')} />;
   return (
     <>
-      <SectionHeader title={t('parishes.streams.readings')} />
       <FormularyPicker bundle={bundle} />
       <SurfaceCard>
         <AppText variant="label" maxScale={1.6}>
@@ -46,6 +48,37 @@ export function StreamReadings({ parishId }: { parishId: number }) {
           <FormularySections formulary={formulary} />
         </ReadingScaleContext>
       </SurfaceCard>
+    </>
+  );
+}
+
+export function StreamReadings({ parishId }: { parishId: number }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const mass = useParishStream(parishId)?.currentMass;
+  // A vigil that runs past midnight keeps its readings.
+  const massDate = mass?.date ?? today;
+  const bundle = useDayBundleQuery(massDate).data;
+  const dates = bundle && mass ? listReadingDates(bundle, mass.time) : [massDate];
+  const [chosenDate, setChosenDate] = useState<string>();
+  const date = dates.find((candidate) => candidate === chosenDate) ?? dates[0] ?? massDate;
+  const options = dates.map((value) => ({
+    value,
+    label: capitalizeText(formatDate(value, 'weekday')),
+  }));
+
+  return (
+    <>
+      <SectionHeader title={t('liturgy.readings.title')} />
+      {options.length > 1 && (
+        <SegmentedControl
+          label={t('liturgy.readings.title')}
+          options={options}
+          value={date}
+          onChange={setChosenDate}
+        />
+      )}
+      <LargeTypeReadings date={date} />
     </>
   );
 }
