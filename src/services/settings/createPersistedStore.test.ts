@@ -22,3 +22,14 @@ test('a field of the wrong type takes its default, and the others are kept', asy
 test('invalid JSON gives the default state', async () => {
   expect(await restoreState('{"vers')).toEqual({ ids: [], scale: 1 });
 });
+
+test('a write after a failed read is refused, which keeps the stored data', async () => {
+  await AsyncStorage.setItem('subject', 'stored notes');
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('The database is locked.'));
+  const store = createPersistedStore({ name: 'subject', version: 1 }, () => ({ scale: 1 }));
+  await waitForStoreHydration();
+
+  await expect(store.setState({ scale: 2 })).rejects.toThrow('read-only');
+
+  expect(await AsyncStorage.getItem('subject')).toBe('stored notes');
+});

@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StateCreator } from 'zustand';
-import { createJSONStorage, persist, type PersistOptions } from 'zustand/middleware';
+import {
+  createJSONStorage,
+  persist,
+  type PersistOptions,
+  type StateStorage,
+} from 'zustand/middleware';
 
 const hydrations: Promise<void>[] = [];
 
@@ -20,6 +25,24 @@ function mergeState<State extends object>(storedState: unknown, defaultState: St
   return state;
 }
 
+/** After a failed read the store holds defaults, and writing them would erase the user's data. */
+function createGuardedStorage(): StateStorage {
+  let hasReadFailed = false;
+
+  return {
+    getItem: (name) =>
+      AsyncStorage.getItem(name).catch((error: unknown) => {
+        hasReadFailed = true;
+        throw error;
+      }),
+    setItem: async (name, value) => {
+      if (hasReadFailed) throw new Error(`Store "${name}" is read-only after a failed read.`);
+      await AsyncStorage.setItem(name, value);
+    },
+    removeItem: (name) => AsyncStorage.removeItem(name),
+  };
+}
+
 /** Creates a versioned zustand store on AsyncStorage. A new `version` needs a `migrate`. */
 export function createPersistedStore<State extends object>(
   options: Pick<PersistOptions<State>, 'name' | 'migrate'> & { version: number },
@@ -31,7 +54,7 @@ export function createPersistedStore<State extends object>(
   return create<State>()(
     persist(createState, {
       ...options,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(createGuardedStorage),
       merge: mergeState,
       // zustand calls this after a failed read too, so corrupt data cannot block the launch.
       onRehydrateStorage: () => () => resolveHydration(),
