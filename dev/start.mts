@@ -37,7 +37,7 @@ if (preparation.status !== 0) process.exit(1);
 
 console.log(`
   Browser preview  http://localhost:${previewPort}
-  Curia admin      ${apiUrl}/admin
+  Curia admin      http://localhost:${apiPort}/admin
   API              ${apiUrl}
   Metro (phone)    http://${host}:${metroPort}
   Test logins and fault switches: dev/README.md

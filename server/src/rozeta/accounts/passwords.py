@@ -42,10 +42,10 @@ def encode_password(password: str) -> bytes:
 
 def hash_password(password: str) -> str:
     """Return a PHC string, which records the salt and the cost: 19 MiB and two passes."""
-    return str(password_context.hash(encode_password(password)))
+    return password_context.hash(encode_password(password))
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
     """A `password_hash` of None costs the same work, so response times do not reveal logins."""
     with verification_semaphore:
-        return bool(password_context.verify(encode_password(password), password_hash))
+        return password_context.verify(encode_password(password), password_hash)
