@@ -3,7 +3,7 @@
 import threading
 import unicodedata
 
-from passlib.context import CryptContext  # type: ignore[import-untyped]
+from passlib.context import CryptContext
 
 from rozeta.core.errors import InvalidInputError
 
