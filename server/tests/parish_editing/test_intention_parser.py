@@ -1,3 +1,4 @@
+import re
 import unicodedata
 from datetime import date, timedelta
 
@@ -60,6 +61,9 @@ def test_weekday_headings_follow_the_date_range():
         "10.02 (środa)",
         "10.02.2027",
         "10 II",
+        "Śr. 10.02",
+        "10.02 śr.",
+        "• 10 lutego, Środa",
         "Środa Popielcowa – 10.02.2027 r.",
         unicodedata.normalize("NFD", "\ufeffŚroda,\u00a010 lutego"),
     ],
@@ -69,7 +73,15 @@ def test_day_heading_forms(heading):
 
 
 @pytest.mark.parametrize(
-    "line", ["9.10 + Ewę", "9.10+ Ewę", "09:10\t+  Ewę ", "godz. 9.10 – + Ewę"]
+    "line",
+    [
+        "9.10 + Ewę",
+        "9.10+ Ewę",
+        "09:10\t+  Ewę ",
+        "godz. 9.10 – + Ewę",
+        "• 9.10 + Ewę",
+        "9¹⁰ + Ewę",
+    ],
 )
 def test_timed_line_forms(line):
     assert list_intentions(f"28 grudnia\n{line}") == [("2026-12-28", "09:10", "+ Ewę")]
@@ -86,6 +98,64 @@ def test_marked_line_joins_the_previous_mass(line):
     assert list_intentions(f"28 grudnia\n7.00 + Ewę\n{line}")[1][1:] == ("07:00", "+ Leona")
 
 
+@pytest.mark.parametrize(
+    "heading",
+    [
+        "17 stycznia\nNiedziela",
+        "17 stycznia\nNiedziela – Dzień Judaizmu",
+        "– Niedziela",
+        "2. Niedziela Zwykła 17.01",
+    ],
+)
+def test_heading_below_an_intention_starts_its_day(heading):
+    assert list_intentions(f"16 stycznia\n7.00 + Ewę\n{heading}\n8.00 + Leona")[1:] == [
+        ("2027-01-17", "08:00", "+ Leona")
+    ]
+
+
+def test_bulleted_time_starts_another_mass():
+    text = "28 grudnia\n7.00 + Ewę\n– godz. 18.00 O zdrowie"
+
+    assert list_intentions(text)[1] == ("2026-12-28", "18:00", "O zdrowie")
+
+
+def test_bulleted_surname_is_not_a_weekday():
+    text = "28 grudnia\n7.00 + Ewę\n– Piątek Jan"
+
+    assert list_intentions(text)[1] == ("2026-12-28", "07:00", "Piątek Jan")
+
+
+def test_time_can_stand_above_its_intentions():
+    assert list_intentions("28 grudnia\n7.00\n1) + Ewę\n2) + Leona") == [
+        ("2026-12-28", "07:00", "+ Ewę"),
+        ("2026-12-28", "07:00", "+ Leona"),
+    ]
+
+
+def test_divider_is_not_an_intention():
+    assert len(list_intentions("28 grudnia\n7.00 + Ewę\n-----\n* * *")) == 1
+
+
+def test_time_that_is_also_a_coming_date_is_rejected():
+    assert list_errors("2 maja\n7.00 + Ewę\n3.05 NMP Królowej Polski") == [(3, "ambiguous_date")]
+
+
+@pytest.mark.parametrize("line", ["9:05 Za parafian", "9.05 + Ewę"])
+def test_colon_or_cross_marks_a_time_that_resembles_a_date(line):
+    assert list_intentions(f"8 maja\n{line}")[0][:2] == ("2027-05-08", "09:05")
+
+
+@pytest.mark.parametrize(
+    "lines", ["0.00 Pasterka", "25 grudnia\n24.00 Pasterka", "25 grudnia\n0.00 Pasterka"]
+)
+def test_midnight_mass_ends_christmas_eve(lines):
+    assert list_intentions(f"24 grudnia\n7.00 + Ewę\n{lines}")[1][:2] == ("2026-12-24", "24:00")
+
+
+def test_midnight_mass_starts_christmas_when_the_paste_omits_its_eve():
+    assert list_intentions("25 grudnia\n24.00 Pasterka") == [("2026-12-25", "00:00", "Pasterka")]
+
+
 def test_identical_lines_are_both_kept():
     assert len(list_intentions("28 grudnia\n7.00 + Ewę\n7.00 + Ewę")) == 2
 
@@ -99,12 +169,17 @@ def test_identical_lines_are_both_kept():
         ("11.01 – Chrzest Pański", "unrecognized"),
         ("Intencje przyjmujemy w zakrystii", "unrecognized"),
         ("29 grudnia + Leona", "unrecognized"),
+        ("Piątek od sąsiadów", "unrecognized"),
+        ("3 grudnia od sąsiadów", "unrecognized"),
+        ("9. 00 + Leona", "unrecognized"),
         ("31 lutego", "invalid_date"),
         ("Wtorek, 29 grudna", "invalid_date"),
         ("29 grudnia, Środa", "weekday_mismatch"),
         ("29 marca", "distant_date"),
         ("18.00", "missing_text"),
         ("9.00 + Leona 18.00 + Adama", "multiple_times"),
+        ("9.00 + Leona 18.00 Za parafian", "multiple_times"),
+        ("9.00 + Leona; godz. 18.00 o zdrowie", "multiple_times"),
         ("9.00 i 18.00 Za parafian", "multiple_times"),
         pytest.param("9.00 " + "a" * 1001, "text_too_long", id="1001 characters"),
     ],
@@ -179,7 +254,8 @@ def test_formatted_week_round_trips(start_date, week, heading_format, line_break
         lines.append(
             heading_format.format(day=day, day_month=format_day_month(day), weekday=weekday)
         )
-        lines += [f"{time.replace(':', '.')} {text}" for time, text in masses]
+        # With a dot, the minutes 05 and 10 can be rejected as ambiguous dates.
+        lines += [f"{re.sub(':(?!05|10)', '.', time)} {text}" for time, text in masses]
         expected_intentions += [IntentionInput(day, time, text) for time, text in masses]
 
     result = parse_intentions(line_break.join(lines), today=start_date + timedelta(today_offset))

@@ -15,14 +15,18 @@ MONTH_NUMBERS = {
     for names in (MONTH_NAMES_GENITIVE, ROMAN_MONTHS)
     for number, name in enumerate(names, start=1)
 }
-WEEKDAY_INDEXES = {fold_text(name): index for index, name in enumerate(WEEKDAY_NAMES)}
+WEEKDAY_ABBREVIATIONS = {
+    "pon": 0, "pn": 0, "wt": 1, "śr": 2, "czw": 3, "pt": 4, "sob": 5, "niedz": 6, "ndz": 6, "nd": 6,
+}  # fmt: skip
+WEEKDAY_FORMS = {name: index for index, name in enumerate(WEEKDAY_NAMES)} | WEEKDAY_ABBREVIATIONS
+WEEKDAY_INDEXES = {fold_text(name): index for name, index in WEEKDAY_FORMS.items()}
 
 DASHES = "–—-"
 SEPARATOR = rf"[ ,:(){DASHES}]{{0,5}}"
 # Roman numerals must be upper-case, because "5 i" also means "5 and".
 ROMAN_MONTH = f"(?-i:{'|'.join(ROMAN_MONTHS).upper()})"
 MONTH = "|".join([*MONTH_NAMES_GENITIVE, *map(fold_text, MONTH_NAMES_GENITIVE), ROMAN_MONTH])
-WEEKDAY = rf"(?P<weekday>{'|'.join([*WEEKDAY_NAMES, *WEEKDAY_INDEXES])})\b"
+WEEKDAY = rf"(?<![^\W0-9])(?P<weekday>{'|'.join([*WEEKDAY_FORMS, *WEEKDAY_INDEXES])})\b\.?"
 DATE = (
     rf"(?P<day>[0-9]{{1,2}})(?:[./](?P<month>0?[1-9]|1[0-2])|\.? ?(?P<month_name>{MONTH}))\b"
     r"(?:[./ ] ?(?P<year>[0-9]{4})(?: ?r(?:oku)?\b)?)?\.?"
@@ -30,10 +34,14 @@ DATE = (
 DATE_PATTERN = re.compile(DATE, re.I)
 RANGE_PATTERN = re.compile(rf"(?:od )?(?P<start>[0-9].{{0,25}}?) ?(?:[{DASHES}]|do) ?{DATE}", re.I)
 DATE_FIRST_HEADING = re.compile(rf"{DATE}{SEPARATOR}(?:{WEEKDAY}{SEPARATOR})?", re.I)
+SUNDAY_NUMBER = r"[0-9]{1,2}\.? (?=niedziela)"
 NAME_FIRST_HEADING = re.compile(
-    rf"(?P<name>[^0-9+†]{{0,40}}?{WEEKDAY}[^0-9+†]{{0,80}}?){SEPARATOR}{DATE}\)?", re.I
+    rf"(?P<name>(?:{SUNDAY_NUMBER}|[^0-9+†]{{0,40}}?){WEEKDAY}[^0-9+†]{{0,80}}?)"
+    rf"{SEPARATOR}{DATE}\)?",
+    re.I,
 )
 WEEKDAY_FIRST_HEADING = re.compile(rf"{WEEKDAY}{SEPARATOR}(?:{DATE}{SEPARATOR})?", re.I)
+SENTENCE_CONTINUATION = re.compile(r"(?<=\w )(?!godz|g\.)[a-ząćęłńóśźż]")
 
 
 @dataclass(frozen=True)
@@ -97,12 +105,22 @@ def read_day_heading(match: re.Match[str], *, remainder: str) -> DayHeading:
     )
 
 
+def is_wrapped_sentence(match: re.Match[str]) -> bool:
+    """Detect a lone date or weekday that runs on in lower case, as in "Piątek od sąsiadów"."""
+    if match["day"] and match["weekday"]:
+        return False
+    return SENTENCE_CONTINUATION.match(match.string, match.end()) is not None
+
+
 def parse_day_heading(line: str) -> DayHeading | None:
-    if (match := NAME_FIRST_HEADING.fullmatch(line)) and match["name"] != match["weekday"]:
+    match = NAME_FIRST_HEADING.fullmatch(line)
+    if match and match["name"].removesuffix(".") != match["weekday"]:
         return read_day_heading(match, remainder=match["name"])
     match = WEEKDAY_FIRST_HEADING.match(line) or DATE_FIRST_HEADING.match(line)
     # Without a weekday or a year, "9.10" is a time.
     if match is None or not (match["weekday"] or match["year"] or match["month_name"]):
+        return None
+    if is_wrapped_sentence(match):
         return None
     return read_day_heading(match, remainder=line[match.end() :])
 

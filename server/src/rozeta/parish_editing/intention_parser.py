@@ -5,6 +5,7 @@ import unicodedata
 from dataclasses import dataclass, field
 from datetime import date, timedelta
 
+from rozeta.core.clock import iterate_dates
 from rozeta.core.validation import normalize_time
 from rozeta.parish_editing.day_headings import (
     DASHES,
@@ -23,10 +24,23 @@ MAX_DATE_DISTANCE = timedelta(days=31)
 LINE_BREAK = re.compile(r"\r\n|[\n\r\v\u2028\u2029]")
 # Five-minute steps keep most numeric dates, such as "11.01", from being read as times.
 TIME = r"(?:(?:[01]?[0-9]|2[0-3])[.:][0-5][05]|24[.:]00)(?!\.?[0-9])"
+# Unlike "05" and "10", these minutes cannot be months.
+QUARTER_MINUTES = r"(?:00|15|30|45)\b"
+QUARTER_TIME = rf"[0-9]{{1,2}}[.:]{QUARTER_MINUTES}"
+SUPERSCRIPT_MINUTES = re.compile(r"(?<=[0-9])[.:]?([⁰¹²³⁴⁵][⁰⁵])")
+BULLET = rf"[•*{DASHES}] ?"
+DIVIDER_LINE = re.compile(rf"[ _=•*{DASHES}]+")
 TITLE_LINE = re.compile(r"intencje[^0-9+†]{0,60}(?P<range>[0-9].*)?", re.I)
 TIMED_LINE = re.compile(rf"(?:godz\.? ?|g\. ?)?(?P<time>{TIME})[ .,:{DASHES}]*(?P<text>.*)", re.I)
-SAME_MASS_LINE = re.compile(rf"(?:[•*{DASHES}] ?|[1-9]\) ?|[1-9]\. |(?=[+†]|śp\.))(.+)", re.I)
-SECOND_TIME = re.compile(rf"^(?:i )?{TIME}|\b{TIME}[ {DASHES}]*[+†]")
+SAME_MASS_LINE = re.compile(
+    rf"(?:{BULLET}|[1-9]\) ?|[1-9]\. (?!{QUARTER_MINUTES})|(?=[+†]|śp\.))(.+)", re.I
+)
+SECOND_TIME = re.compile(
+    rf"^(?:i |godz\.? ?)?{TIME}"
+    rf"|\b{TIME}[ {DASHES}]*[+†]"
+    rf"|\b{QUARTER_TIME}[ {DASHES}]+(?:Za|O|W|Dziękczynna) "
+    rf"|; (?:godz\.? ?)?{QUARTER_TIME} "
+)
 INTENTION_MARKER = re.compile(rf"[+†]|\b{TIME}|śp\.", re.I)
 
 
@@ -45,6 +59,14 @@ class ParsedIntentions:
     captions: dict[date, str] = field(default_factory=dict)
 
 
+def parse_bulleted_heading(content: str) -> DayHeading | None:
+    """A bullet also marks an intention, which can start with a surname such as "Piątek"."""
+    heading = parse_day_heading(content)
+    if heading and heading.remainder and (heading.date is None or heading.weekday is None):
+        return None
+    return heading
+
+
 @dataclass
 class IntentionParser:
     today: date
@@ -53,15 +75,23 @@ class IntentionParser:
     expected_date: date | None = None
     current_date: date | None = None
     current_time: str | None = None
+    # The last rejected line is a time whose text may follow on the next line.
+    is_text_pending: bool = False
 
     def parse_line(self, line: str) -> None:
-        if self.parse_title(line):
+        follows_bare_time, self.is_text_pending = self.is_text_pending, False
+        if DIVIDER_LINE.fullmatch(line) or self.parse_title(line):
             return
-        if heading := parse_day_heading(line):
+        content = re.sub(f"^{BULLET}", "", line)
+        parse_heading = parse_day_heading if content == line else parse_bulleted_heading
+        if heading := parse_heading(content):
             self.start_day(heading)
-        elif match := TIMED_LINE.fullmatch(line):
+        elif match := TIMED_LINE.fullmatch(content):
+            self.reject_ambiguous_time(match["time"], match["text"])
             self.add_intention(match["time"], match["text"])
         elif self.current_time and (match := SAME_MASS_LINE.fullmatch(line)):
+            if follows_bare_time:
+                self.result.rejected_lines.pop()
             self.add_intention(self.current_time, match[1])
         else:
             self.current_time = None
@@ -81,6 +111,9 @@ class IntentionParser:
         return start_date is not None
 
     def start_day(self, heading: DayHeading) -> None:
+        if self.current_date and heading.weekday == self.current_date.weekday():
+            # "Niedziela" below "17 stycznia" names that day, and not the next Sunday.
+            self.expected_date = self.current_date
         # The lines under a rejected heading must not join the previous day.
         self.current_date = self.current_time = None
         day = resolve_heading_date(heading, expected_date=self.expected_date, today=self.today)
@@ -95,21 +128,45 @@ class IntentionParser:
         elif heading.remainder:
             self.result.captions[day] = heading.remainder
 
+    def reject_ambiguous_time(self, time: str, text: str) -> None:
+        """In May and October, "2.05" or "10.10" can be the heading of one of the next days."""
+        if self.expected_date is None or text.startswith(("+", "†")):
+            return
+        days = iterate_dates(self.expected_date, self.expected_date + timedelta(days=6))
+        if time.zfill(5) in {f"{day:%d.%m}" for day in days}:
+            self.current_date = self.current_time = None
+            raise LineError(LineErrorCode.AMBIGUOUS_DATE)
+
+    def resolve_mass(self, day: date, time: str) -> tuple[date, str]:
+        """Midnight Mass is typed as 0.00 or 24.00, under either 24 or 25 December."""
+        christmas_eve, christmas = date(day.year, 12, 24), date(day.year, 12, 25)
+        if time not in ("00:00", "24:00") or day not in (christmas_eve, christmas):
+            return day, time
+        if day == christmas and all(item.date != christmas_eve for item in self.result.intentions):
+            # Adding 24 December to the paste would replace its published intentions.
+            return christmas, "00:00"
+        return christmas_eve, "24:00"
+
     def add_intention(self, time: str, text: str) -> None:
         self.current_time = normalize_time(time)
         if self.current_date is None:
             raise LineError(LineErrorCode.MISSING_DATE)
         if not text:
+            self.is_text_pending = True
             raise LineError(LineErrorCode.MISSING_TEXT)
         if len(text) > MAX_INTENTION_LENGTH:
             raise LineError(LineErrorCode.TEXT_TOO_LONG)
         if SECOND_TIME.search(text):
             raise LineError(LineErrorCode.MULTIPLE_TIMES)
-        self.result.intentions.append(IntentionInput(self.current_date, self.current_time, text))
+        mass_date, mass_time = self.resolve_mass(self.current_date, self.current_time)
+        self.result.intentions.append(IntentionInput(mass_date, mass_time, text))
 
 
 def normalize_line(line: str) -> str:
-    """Compose diacritics, remove invisible format characters and collapse whitespace."""
+    """Expand "7³⁰", compose diacritics, remove format characters and collapse whitespace."""
+    line = SUPERSCRIPT_MINUTES.sub(
+        lambda match: unicodedata.normalize("NFKC", f":{match[1]}"), line
+    )
     composed_line = unicodedata.normalize("NFC", line)
     visible_line = "".join(item for item in composed_line if unicodedata.category(item) != "Cf")
     return " ".join(visible_line.split())

@@ -6,6 +6,7 @@ from enum import StrEnum
 class LineErrorCode(StrEnum):
     UNRECOGNIZED = "unrecognized"
     INVALID_DATE = "invalid_date"
+    AMBIGUOUS_DATE = "ambiguous_date"
     WEEKDAY_MISMATCH = "weekday_mismatch"
     DISTANT_DATE = "distant_date"
     MISSING_DATE = "missing_date"
@@ -17,6 +18,7 @@ class LineErrorCode(StrEnum):
 LINE_ERROR_LABELS = {
     LineErrorCode.UNRECOGNIZED: "To nie jest ani sama data, ani godzina z intencją.",
     LineErrorCode.INVALID_DATE: "Podaj poprawny dzień i miesiąc.",
+    LineErrorCode.AMBIGUOUS_DATE: "To data czy godzina? Napisz np. „9 maja” albo „9:05”.",
     LineErrorCode.WEEKDAY_MISMATCH: "Dzień tygodnia nie zgadza się z datą.",
     LineErrorCode.DISTANT_DATE: "Tę datę dzieli od pierwszego dnia ponad miesiąc.",
     LineErrorCode.MISSING_DATE: "Nad tym wierszem brakuje poprawnej daty.",
