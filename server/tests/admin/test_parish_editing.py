@@ -116,3 +116,11 @@ def test_weekly_time_notifies_only_when_it_moves(admin, session, values, expecte
     admin.submit_form(admin.find_edit_url("mass-times"), values).raise_for_status()
 
     assert session.scalar(select(PushMessage.body)) == expected_body
+
+
+def test_midnight_mass_at_the_start_of_christmas_eve_is_refused(admin, parish):
+    values = {"parish_id": parish.id, "date": "24.12.2027", "times.0.time": "0:00"}
+
+    response = admin.submit_form("/admin/overrides/create", values)
+
+    assert "Pasterkę wpisz o 24:00." in extract_text(response)

@@ -55,6 +55,12 @@ def replace_day_override(
                 polish="W Wielki Piątek nie ma Mszy Świętej. Wybierz Liturgię Męki Pańskiej.",
                 field="kind",
             )
+        if (day.month, day.day, record.time, record.kind) == (12, 24, "00:00", ServiceKind.MASS):
+            raise InvalidInputError(
+                f"time=00:00 starts {day}; Midnight Mass has time=24:00.",
+                polish="Pasterkę wpisz o 24:00. Godzina 0:00 to początek 24 grudnia.",
+                field="time",
+            )
     override = find_day_override(session, parish_id=parish_id, day=day)
     override = override or DayOverride(parish_id=parish_id, date=day)
     override.times = records
