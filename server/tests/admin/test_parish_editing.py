@@ -124,3 +124,11 @@ def test_midnight_mass_at_the_start_of_christmas_eve_is_refused(admin, parish):
     response = admin.submit_form("/admin/overrides/create", values)
 
     assert "Pasterkę wpisz o 24:00." in extract_text(response)
+
+
+def test_duplicate_weekly_time_is_refused(admin, parish):
+    values = {"parish_id": parish.id, "weekdays": ["0", "1"], "time": "8.00"}
+
+    response = admin.submit_form("/admin/mass-times/create", values)
+
+    assert "Niedziela, 08:00 jest już w planie parafii." in extract_text(response)

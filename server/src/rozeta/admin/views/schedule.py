@@ -1,5 +1,6 @@
 from dataclasses import asdict
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 from starlette.requests import Request
 
@@ -41,6 +42,10 @@ WEEK_LABELS = {
     **{number: f"{number}. w miesiącu" for number in range(1, 6)},
     LAST_WEEK_OF_MONTH: "Ostatni raz w miesiącu",
 }
+MASS_TIME_KEY_NAMES = (
+    "parish_id", "church_id", "kind", "weekday", "time", "end_time", "week_of_month",
+    "period", "excluded_period", "season_from", "season_to",
+)  # fmt: skip
 SERVICE_TIME_FIELDS = (
     TimeField("time", "Godzina", required=True, width=2),
     TimeField("end_time", "Do godziny", width=2),
@@ -78,6 +83,17 @@ def describe_conditions(record: MassTime) -> str:
         f"do {format_date(record.season_to)}" if record.season_to else None,
         "transmisja" if record.is_streamed else None,
     )
+
+
+def validate_unique_mass_time(session: Session, record: MassTime) -> None:
+    """The app lists duplicates once, so correcting one of them would leave the old time listed."""
+    key = {name: getattr(record, name) for name in MASS_TIME_KEY_NAMES}
+    if session.scalar(select(MassTime.id).filter_by(**key).where(MassTime.id != record.id)):
+        raise ConflictError(
+            f"Parish {record.parish_id} already has weekday={record.weekday} time={record.time}.",
+            polish=f"{WEEKDAY_LABELS[record.weekday]}, {record.time} jest już w planie parafii.",
+            field="time",
+        )
 
 
 class MassTimeView(RecordView[MassTime]):
@@ -159,6 +175,7 @@ class MassTimeView(RecordView[MassTime]):
 
     def store_record(self, session: Session, record: MassTime) -> None:
         validate_mass_time(session, mass_time=record)
+        validate_unique_mass_time(session, record)
         session.add(record)
 
 
