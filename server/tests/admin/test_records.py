@@ -124,6 +124,22 @@ def test_deletion_page_lists_the_dependent_records(admin):
 
 
 @pytest.mark.parametrize(
+    ("key", "expected_text"),
+    [
+        ("mass-times", "parafianie dostaną powiadomienie"),
+        ("overrides", "Dzień wróci do stałych godzin"),
+        ("retreats", "Zapisani księża nie dostaną wiadomości"),
+    ],
+)
+def test_deletion_page_states_the_side_effects(admin, key, expected_text):
+    admin.submit_form(f"/admin/{key}/create", {"parish_id": ParishFactory().id} | SAMPLE_FORMS[key])
+
+    page = admin.get(admin.find_edit_url(key).replace("/edit", "/delete"))
+
+    assert expected_text in extract_text(page)
+
+
+@pytest.mark.parametrize(
     ("factory", "expected_text"),
     [(CashEntryFactory, "Zapisy w kasie: 1"), (CertificateFactory, "Zaświadczenia: 1")],
 )

@@ -37,6 +37,8 @@ class RecordView(ListView[ModelT]):
     sections: Sequence[forms.Section] = ()
     create_label = "Dodaj wpis"
     duplicate_error = (forms.FORM_ERROR_KEY, "Taki wpis już istnieje. Popraw istniejący.")
+    # Effects of a deletion that no foreign key shows.
+    deletion_note = ""
     create_template = "form.html"
     edit_template = "form.html"
 

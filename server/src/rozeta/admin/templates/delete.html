@@ -17,6 +17,7 @@
   {% else %}
   <p class="mt-3">Żadne inne wpisy nie zostaną usunięte.</p>
   {% endfor %}
+  {% if view.deletion_note and not is_blocked %}<p class="notice tone-warning">{{ view.deletion_note }}</p>{% endif %}
   <div class="buttons mt-4">
     {% if not is_blocked %}<button class="btn btn-danger">Usuń na stałe</button>{% endif %}
     <a class="btn" href="{{ back_url(request, view.key) }}">Wróć</a>

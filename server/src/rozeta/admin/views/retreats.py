@@ -35,6 +35,7 @@ class RetreatView(RecordView[Retreat]):
     menu_label = "Rekolekcje"
     description = "Rekolekcje kapłańskie, na które księża zapisują się w aplikacji."
     create_label = "Dodaj rekolekcje"
+    deletion_note = "Zapisani księża nie dostaną wiadomości. Zawiadom ich przed usunięciem."
     search_columns = (Retreat.title, Retreat.place)
     default_order = (Retreat.start_date.desc(),)
     columns = (
@@ -68,6 +69,10 @@ class RegistrationView(RecordView[RetreatRegistration]):
     menu_label = "Zapisy"
     description = "Uczestnicy rekolekcji. Zwolnione miejsce dostaje pierwszy z listy rezerwowej."
     create_label = "Zapisz księdza"
+    deletion_note = (
+        "Jeśli zapisy trwają, zwolnione miejsce dostanie pierwszy ksiądz z listy rezerwowej. "
+        "Powiadomimy go e-mailem."
+    )
     parents = (RetreatRegistration.clergy, RetreatRegistration.retreat)
     search_columns = (Clergy.name, Retreat.title)
     default_order = (RetreatRegistration.retreat_id.desc(),)

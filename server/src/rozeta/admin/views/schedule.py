@@ -42,6 +42,10 @@ WEEK_LABELS = {
     **{number: f"{number}. w miesiącu" for number in range(1, 6)},
     LAST_WEEK_OF_MONTH: "Ostatni raz w miesiącu",
 }
+PUSH_NOTE = "O zmianie godzin Mszy parafianie dostaną powiadomienie."
+WEEKLY_CHANGE_NOTE = (
+    f"Dni z własnym porządkiem, np. potwierdzone święta, się nie zmienią. {PUSH_NOTE}"
+)
 MASS_TIME_KEY_NAMES = (
     "parish_id", "church_id", "kind", "weekday", "time", "end_time", "week_of_month",
     "period", "excluded_period", "season_from", "season_to",
@@ -103,6 +107,7 @@ class MassTimeView(RecordView[MassTime]):
     menu_label = "Stałe godziny"
     description = "Cotygodniowe Msze Święte, spowiedź i adoracja."
     create_label = "Dodaj stałą godzinę"
+    deletion_note = WEEKLY_CHANGE_NOTE
     parents = (MassTime.parish, MassTime.church)
     search_columns = (Parish.name, Parish.town, MassTime.time, MassTime.note)
     default_order = (MassTime.parish_id, MassTime.weekday, MassTime.time)
@@ -138,6 +143,7 @@ class MassTimeView(RecordView[MassTime]):
                 width=12,
             ),
             *SERVICE_TIME_FIELDS,
+            description=WEEKLY_CHANGE_NOTE,
         ),
         Section(
             "Ograniczenia",
@@ -200,6 +206,7 @@ class DayOverrideView(RecordView[DayOverride]):
     menu_label = "Zmiany godzin"
     description = "Porządek na jeden dzień: święto, odpust albo odwołana Msza."
     create_label = "Zmień godziny jednego dnia"
+    deletion_note = f"Dzień wróci do stałych godzin, a święto straci potwierdzenie. {PUSH_NOTE}"
     parents = (DayOverride.parish,)
     children = (DayOverride.times,)
     search_columns = (Parish.name, Parish.town)
@@ -224,7 +231,7 @@ class DayOverrideView(RecordView[DayOverride]):
                 default=load_current_times,
             ),
             description="Ta lista zastępuje wszystkie stałe godziny, a pusta oznacza, że nie ma "
-            "Mszy. Pasterkę wpisz 24 grudnia o 24:00.",
+            f"Mszy. Pasterkę wpisz 24 grudnia o 24:00. {PUSH_NOTE}",
         ),
     )
 
