@@ -1,6 +1,7 @@
 """Response headers, cookie flags, upload limits and error pages."""
 
 import logging
+from urllib.parse import urlsplit
 
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
@@ -17,6 +18,8 @@ from rozeta.core.errors import DomainError
 logger = logging.getLogger(__name__)
 
 MAX_UPLOAD_BYTES = 64 * 1024 * 1024
+LOGIN_PATH = f"{BASE_URL}/login"
+LOGOUT_PATH = f"{BASE_URL}/logout"
 LOOPBACK_HOSTNAMES = ("localhost", "127.0.0.1", "::1")
 SECURITY_HEADERS = {
     "Content-Security-Policy": (
@@ -61,6 +64,15 @@ def render_exception(request: Request, error: Exception) -> Response:
     return render_error_page(request, 500)
 
 
+def is_expired_submission(request: Request, response: Response) -> bool:
+    """Following the redirect to the sign-in page would discard the submitted form."""
+    return (
+        request.method == "POST"
+        and request.url.path not in (LOGIN_PATH, LOGOUT_PATH)
+        and urlsplit(response.headers.get("Location", "")).path == LOGIN_PATH
+    )
+
+
 class ErrorPageMiddleware(BaseHTTPMiddleware):
     """Unlike an exception handler, it also covers the library's CSRF and sign-in middleware."""
 
@@ -73,6 +85,9 @@ class ErrorPageMiddleware(BaseHTTPMiddleware):
         is_plain_text = response.headers.get("Content-Type", "").startswith("text/plain")
         if response.status_code == 403 and is_plain_text:
             return render_error_page(request, 403, CSRF_ERROR_MESSAGE)
+        if is_expired_submission(request, response):
+            templates: Jinja2Templates = request.app.state.templates
+            return templates.TemplateResponse(request, "session_expired.html", status_code=401)
         return response
 
 
