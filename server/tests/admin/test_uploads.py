@@ -106,3 +106,10 @@ def test_certificate_is_private_to_its_priest(admin, storage, priest, priest_cli
     assert priest_client.get(certificate["fileUrl"]).content == PDF
     assert admin.get(f"/admin/certificates/file?pk={certificate['id']}").content == PDF
     assert list_public_files(storage) == []
+
+
+def test_oversized_request_gets_a_polish_page(admin):
+    response = admin.post("/admin/articles/create", headers={"Content-Length": str(65 * 2**20)})
+
+    assert response.status_code == 413
+    assert "Wysłane pliki mają razem ponad 64 MB." in extract_text(response)

@@ -33,6 +33,7 @@ STATUS_MESSAGES = {
     400: "Adres strony albo wysłane dane są nieprawidłowe.",
     403: "Twoje konto nie ma dostępu do tej strony.",
     404: "Nie ma takiej strony.",
+    413: f"Wysłane pliki mają razem ponad {MAX_UPLOAD_BYTES // 2**20} MB. Dodaj je po kilka.",
     500: "Wystąpił błąd serwera. Jeśli się powtarza, zawiadom administratora.",
     503: "Baza danych jest chwilowo niedostępna. Odśwież stronę za chwilę.",
 }
@@ -112,5 +113,13 @@ class UploadLimitMiddleware:
         self.upload_app = RequestBodyLimitMiddleware(app, max_body_size=MAX_UPLOAD_BYTES)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        app = self.upload_app if scope.get("session") else self.app
+        app = self.select_upload_app(Request(scope)) if scope.get("session") else self.app
         await app(scope, receive, send)
+
+    def select_upload_app(self, request: Request) -> ASGIApp:
+        content_length = int(request.headers.get("Content-Length", 0))
+        if content_length <= MAX_UPLOAD_BYTES:
+            return self.upload_app
+        # The page reads no body. Under a lower limit, Starlette replaces it with English text.
+        page = render_error_page(request, 413)
+        return RequestBodyLimitMiddleware(page, max_body_size=content_length)
