@@ -132,3 +132,19 @@ def test_duplicate_weekly_time_is_refused(admin, parish):
     response = admin.submit_form("/admin/mass-times/create", values)
 
     assert "Niedziela, 08:00 jest już w planie parafii." in extract_text(response)
+
+
+def test_day_with_only_confession_is_listed_without_a_mass(admin, parish):
+    row = {"times.0.time": "16:00", "times.0.kind": "confession"}
+
+    page = admin.submit_form(
+        "/admin/overrides/create", {"parish_id": parish.id, "date": "7.02.2027"} | row
+    )
+
+    assert "07.02.2027 Nie ma Mszy Świętej" in extract_text(page)
+
+
+def test_parish_phone_has_non_breaking_spaces(admin):
+    parish = ParishFactory(phone="84 664 00 00")
+
+    assert "84\u00a0664\u00a000\u00a000" in admin.get(f"/admin/parish/{parish.id}").text

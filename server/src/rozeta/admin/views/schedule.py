@@ -32,6 +32,7 @@ from rozeta.parishes.models import DayOverride, MassTime, Parish, ScheduleCell, 
 from rozeta.parishes.schemas import MassOccurrence
 from rozeta.parishes.service import lock_parish, resolve_schedule_cell, validate_mass_time
 from rozeta.parishes.types import (
+    CELEBRATION_KINDS,
     LAST_WEEK_OF_MONTH,
     PERIOD_LABELS,
     SCHEDULE_COLUMN_LABELS,
@@ -72,7 +73,8 @@ def format_time_range(record: ServiceTime | MassOccurrence) -> str:
 
 
 def describe_override(record: DayOverride) -> str:
-    return join_labels(*map(format_time_range, record.times)) or "Nie ma Mszy Świętej"
+    masses = (item for item in record.times if item.kind in CELEBRATION_KINDS)
+    return join_labels(*map(format_time_range, masses)) or "Nie ma Mszy Świętej"
 
 
 def describe_conditions(record: MassTime) -> str:
@@ -214,7 +216,7 @@ class DayOverrideView(RecordView[DayOverride]):
     columns = (
         PARISH_COLUMN,
         Column("date", "Dzień"),
-        Column("times", "Godziny", read=describe_override),
+        Column("times", "Godziny Mszy", read=describe_override),
     )
     filters = (PARISH_FILTER, *create_date_filters(DayOverride.date))
     sections = (
