@@ -1,5 +1,6 @@
 from datetime import UTC, datetime
 
+import pytest
 from sqlalchemy import select
 
 from rozeta.liturgy.models import ReadingSet
@@ -48,6 +49,15 @@ def test_day_page_preselects_the_cycle_of_new_readings(admin):
     page = admin.get("/admin/day?date=3.02.2027")
 
     assert "celebration_id=ordinary_4_wednesday&amp;mass_type=day&amp;weekday_cycle=I&" in page.text
+
+
+@pytest.mark.parametrize(("stored_cycle", "is_offered"), [(None, True), ("I", False)])
+def test_day_page_offers_a_cycle_set_beside_a_yearly_one(admin, stored_cycle, is_offered):
+    ReadingSetFactory(weekday_cycle=stored_cycle)
+
+    page = admin.get("/admin/day?date=3.02.2027")
+
+    assert ("mass_type=day&amp;weekday_cycle=I&" in page.text) is is_offered
 
 
 def test_editor_chooses_the_primary_formulary(admin):

@@ -47,12 +47,16 @@
       {% endfor %}
       {% if formulary.audio_url %}<audio class="w-100 mt-3" controls preload="metadata" src="{{ formulary.audio_url }}"></audio>
       {% elif formulary.sections %}<p class="hint mt-3">Bez nagrania.</p>{% endif %}
+      {% set defaults = get_reading_set_defaults(day, formulary) %}
+      {% set lacks_cycle_set = reading_sets and (defaults.sunday_cycle or defaults.weekday_cycle) and not (reading_sets[0].sunday_cycle or reading_sets[0].weekday_cycle) %}
+      {% if lacks_cycle_set %}<p class="hint mt-2">Te czytania wracają co roku. Teksty zależne od cyklu dodaj osobno.</p>{% endif %}
       <div class="buttons mt-3">
         {% for record in reading_sets %}
         {{ render_form_link('/readings/edit', 'Edytuj czytania i nagranie' if loop.first else 'Edytuj pozostałe (' ~ get_cycle_label(record) ~ ')', pk=record.id) }}
         {% else %}
-        {{ render_form_link('/readings/create', 'Dodaj czytania', class='btn btn-accent', **get_reading_set_defaults(day, formulary)) }}
+        {{ render_form_link('/readings/create', 'Dodaj czytania', class='btn btn-accent', **defaults) }}
         {% endfor %}
+        {% if lacks_cycle_set %}{{ render_form_link('/readings/create', 'Dodaj teksty tylko na ten cykl', **defaults) }}{% endif %}
       </div>
     </section>
     {% endfor %}
