@@ -15,7 +15,9 @@ from cachetools import LRUCache
 from rozeta.core.database import SessionFactory
 from rozeta.core.revisions import Revisions, read_revisions
 
-DEFAULT_MAX_BYTES = 48 * 1024 * 1024
+DEFAULT_MAX_BYTES = 24 * 1024 * 1024
+# Loads are CPU-bound. More threads would only starve the event loop, which serves the hits.
+MAX_CONCURRENT_LOADS = 3
 # Covers the key and the Python objects of an entry, so that tiny bodies are bounded too.
 ENTRY_OVERHEAD_BYTES = 2048
 # A list's stamp changes with any edit of its resource. Leaving it out of the weak ETag keeps
@@ -69,6 +71,7 @@ class ResponseCache:
         self._poll_interval_seconds = poll_interval_seconds
         self._entries: LRUCache[Hashable, CacheEntry] = LRUCache(max_bytes, CacheEntry.get_size)
         self._entry_loads = SingleFlight[CacheEntry]()
+        self._load_semaphore = asyncio.Semaphore(MAX_CONCURRENT_LOADS)
         self._revision_polls = SingleFlight[None]()
         self._revisions: Revisions = {}
         self._polled_at = -math.inf
@@ -97,7 +100,8 @@ class ResponseCache:
             return cached_entry
 
         async def load_entry() -> CacheEntry:
-            entry = await asyncio.to_thread(CacheEntry.from_body, await load_body())
+            async with self._load_semaphore:
+                entry = await asyncio.to_thread(CacheEntry.from_body, await load_body())
             if entry.get_size() <= self._entries.maxsize:
                 self._entries[versioned_key] = entry
             return entry

@@ -25,7 +25,7 @@ class LiveHub:
         # Unlike `_sockets`, it includes the connections that are still in their handshake.
         self._connection_count = 0
         self._watcher: asyncio.Task[None] | None = None
-        self._start_lock = asyncio.Lock()
+        self._watcher_ready = asyncio.Event()
 
     async def serve_socket(self, socket: WebSocket) -> None:
         if self._connection_count >= MAX_CONNECTION_COUNT:
@@ -47,13 +47,17 @@ class LiveHub:
             self._watcher.cancel()
 
     async def _start_watcher(self) -> None:
-        async with self._start_lock:
-            if self._watcher is None or self._watcher.done():
-                # Discards the changes made while no socket was connected.
-                await self._poll_changes()
-                self._watcher = asyncio.create_task(self._watch_changes())
+        if self._watcher is None or self._watcher.done():
+            self._watcher_ready.clear()
+            self._watcher = asyncio.create_task(self._watch_changes())
+        await self._watcher_ready.wait()
 
     async def _watch_changes(self) -> None:
+        try:
+            # Discards the changes made while no socket was connected.
+            await self._poll_changes()
+        finally:
+            self._watcher_ready.set()
         while self._connection_count:
             if resources := await self._poll_changes():
                 await self._broadcast_text(json.dumps({"resources": sorted(resources)}))
