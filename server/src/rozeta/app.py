@@ -16,7 +16,7 @@ from rozeta.core.error_handlers import add_error_handlers
 from rozeta.core.response_cache import ResponseCache
 from rozeta.core.schemas import ErrorResponse
 from rozeta.core.storage import MEDIA_URL_PREFIX, MediaStorage, PublicMediaFiles
-from rozeta.registry import ROUTERS
+from rozeta.routers import ROUTERS
 from rozeta.settings import Settings, load_settings
 
 MAX_BODY_BYTES = 256 * 1024

@@ -1,4 +1,7 @@
-"""The `rozeta` command."""
+"""The `rozeta` command.
+
+Alembic, Celery and the admin are imported inside their commands, so that the others start sooner.
+"""
 
 import json
 from pathlib import Path
@@ -11,7 +14,6 @@ from rozeta.accounts.commands import commands as account_commands
 from rozeta.core.command_line import begin_command_session
 from rozeta.guides.commands import commands as content_commands
 from rozeta.imports.importer import run_import
-from rozeta.migrations.runner import migrate_database
 from rozeta.registry import IMPORTERS
 from rozeta.settings import Settings, load_settings
 
@@ -23,6 +25,8 @@ app.add_typer(content_commands)
 @app.command("migrate")
 def run_migrations() -> None:
     """Create or upgrade the schema, and load the national calendar."""
+    from rozeta.migrations.runner import migrate_database
+
     with begin_command_session() as session:
         migrate_database(session)
     typer.echo("The database is up to date.")
@@ -79,7 +83,6 @@ def serve_api(
 @app.command("worker")
 def start_worker() -> None:
     """Deliver queued mail and push notifications. Needs REDIS_URL."""
-    # A module-level import would load Celery and the mail client into every API process.
     from rozeta.worker import WorkerSettings, run_worker
 
     run_worker(load_settings(WorkerSettings))
@@ -88,7 +91,6 @@ def start_worker() -> None:
 @app.command("export-openapi")
 def export_openapi(file: Path) -> None:
     """Write the OpenAPI document to FILE."""
-    # A module-level import would load the admin for every other command.
     from rozeta.app import create_api
 
     document = json.dumps(create_api().openapi(), ensure_ascii=False, indent=2)
