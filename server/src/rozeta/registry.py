@@ -3,6 +3,7 @@
 import rozeta.accounts.models
 import rozeta.clergy.models
 import rozeta.core.outbox
+import rozeta.core.revisions
 import rozeta.curia.models
 import rozeta.diocese.models
 import rozeta.events.models

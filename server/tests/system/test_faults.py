@@ -122,3 +122,17 @@ def test_killed_server_keeps_every_acknowledged_registration(
     stored_states = {row.clergy_id: row.state for row in session.query(RetreatRegistration)}
     assert len(acknowledged_states) >= 8
     assert acknowledged_states.items() <= stored_states.items()
+
+
+def test_command_line_import_invalidates_running_server(client, settings, tmp_path):
+    path = tmp_path / "adoration.csv"
+    path.write_text("date,description\n2027-02-03,Katedra\n")
+    client.get("/days/2027-02-03")
+
+    subprocess.run(
+        [sys.executable, "-m", "rozeta", "import", "adoration", path],
+        env=create_environment(settings),
+        check=True,
+    )
+
+    assert client.get("/days/2027-02-03").json()["adoration"] == "Katedra"

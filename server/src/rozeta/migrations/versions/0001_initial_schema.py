@@ -76,6 +76,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_conscience_steps")),
     )
     op.create_table(
+        "content_revisions",
+        sa.Column(
+            "resource",
+            sa.Enum(
+                "announcements",
+                "articles",
+                "clergy",
+                "diocese",
+                "events",
+                "explanations",
+                "guides",
+                "intentions",
+                "liturgy",
+                "parishes",
+                "streams",
+                name="publicresource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("resource", name=op.f("pk_content_revisions")),
+    )
+    op.create_table(
         "diocese",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
