@@ -7,24 +7,36 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.types import Receive, Scope, Send
 
 from rozeta.admin.app import mount_admin
+from rozeta.admin.urls import BASE_URL as ADMIN_URL
 from rozeta.core.cached_route import CacheHitMiddleware
 from rozeta.core.database import SessionFactory, create_database_engine, create_session_factory
 from rozeta.core.dependencies import AppContext
-from rozeta.core.error_handlers import add_error_handlers
+from rozeta.core.error_handlers import add_error_handlers, render_status_error
+from rozeta.core.plain_text_errors import PlainTextErrorMiddleware
 from rozeta.core.response_cache import ResponseCache
-from rozeta.core.schemas import ErrorResponse
+from rozeta.core.schemas import MAX_BODY_BYTES, ErrorResponse
 from rozeta.core.storage import MEDIA_URL_PREFIX, MediaStorage, PublicMediaFiles
 from rozeta.routers import ROUTERS
 from rozeta.settings import Settings, load_settings
 
-MAX_BODY_BYTES = 256 * 1024
 # Without `content`, a route that returns a file would document its errors as that file type.
 ERROR_RESPONSE = {
     "model": ErrorResponse,
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
 }
+
+
+class ApiBodyLimitMiddleware(RequestBodyLimitMiddleware):
+    """Skips the admin, whose own limit depends on its session."""
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope.get("path", "").startswith(f"{ADMIN_URL}/"):
+            await self.app(scope, receive, send)
+        else:
+            await super().__call__(scope, receive, send)
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -44,7 +56,8 @@ def create_api() -> FastAPI:
         redoc_url=None,
     )
     add_error_handlers(app)
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(ApiBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(PlainTextErrorMiddleware, render_error=render_status_error)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -28,3 +28,18 @@ def test_same_submission_is_saved_after_signing_in(admin, expired_form):
     response = admin.submit_form(expired_form, ARTICLE)
 
     assert "Dodano: List pasterski." in extract_text(response)
+
+
+@pytest.mark.parametrize("is_chunked", [False, True])
+def test_large_form_without_a_session_asks_to_sign_in(browser, is_chunked):
+    browser.get("/admin/login")
+    body = b"title=" + b"x" * 300_000
+
+    response = browser.post(
+        "/admin/articles/create",
+        content=iter([body]) if is_chunked else body,
+        headers={"Content-Type": "application/x-www-form-urlencoded"},
+    )
+
+    assert response.status_code == 413
+    assert "Zaloguj się w nowej karcie" in extract_text(response)

@@ -16,6 +16,7 @@ def test_body_above_256_kib_is_refused(client, is_chunked):
     )
 
     assert response.status_code == 413
+    assert response.json() == {"code": "content_too_large", "message": "Content Too Large"}
 
 
 @pytest.mark.parametrize(

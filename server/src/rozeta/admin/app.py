@@ -22,6 +22,7 @@ from rozeta.admin.views.form_support import FormSupportRoutes
 from rozeta.admin.views.password_reset import PasswordResetPage
 from rozeta.core.database import create_database_engine, create_session_factory
 from rozeta.core.dependencies import AppContext
+from rozeta.core.plain_text_errors import PlainTextErrorMiddleware
 from rozeta.core.storage import get_media_url
 
 PACKAGE_DIRECTORY = Path(__file__).parent
@@ -63,6 +64,7 @@ def create_admin(context: AppContext) -> BaseAdmin:
                 path=BASE_URL,
                 max_age=None,
             ),
+            Middleware(PlainTextErrorMiddleware, render_error=middleware.render_refusal),
             Middleware(middleware.UploadLimitMiddleware),
             Middleware(middleware.ErrorPageMiddleware),
         ],

@@ -14,6 +14,7 @@ from starlette.types import ASGIApp, Receive, Scope, Send
 
 from rozeta.admin.urls import BASE_URL
 from rozeta.core.errors import DomainError
+from rozeta.core.schemas import MAX_BODY_BYTES
 
 logger = logging.getLogger(__name__)
 
@@ -44,14 +45,31 @@ def is_static_request(request: Request) -> bool:
     return request.url.path.startswith(f"{BASE_URL}/static/")
 
 
+def render_expired_session_page(request: Request, status_code: int) -> Response:
+    templates: Jinja2Templates = request.app.state.templates
+    return templates.TemplateResponse(request, "session_expired.html", status_code=status_code)
+
+
 def render_error_page(request: Request, status_code: int, message: str | None = None) -> Response:
+    if status_code == 413 and not request.session:
+        # Signing in raises the body limit, so the same form can then be sent again.
+        return render_expired_session_page(request, status_code)
     templates: Jinja2Templates = request.app.state.templates
     context = {"message": message or STATUS_MESSAGES.get(status_code, STATUS_MESSAGES[400])}
     return templates.TemplateResponse(request, "error.html", context, status_code)
 
 
+def render_refusal(request: Request, status_code: int) -> Response:
+    """Render a plain-text refusal: a 403 of the CSRF middleware, or a 413 of the body limit."""
+    message = CSRF_ERROR_MESSAGE if status_code == 403 else None
+    return render_error_page(request, status_code, message)
+
+
 def render_exception(request: Request, error: Exception) -> Response:
     match error:
+        # BaseHTTPMiddleware wraps an exception from reading the body in a group.
+        case ExceptionGroup(exceptions=[cause]):
+            return render_exception(request, cause)
         case DomainError():
             return render_error_page(request, error.status_code, error.polish)
         case HTTPException():
@@ -82,13 +100,8 @@ class ErrorPageMiddleware(BaseHTTPMiddleware):
             response = await call_next(request)
         except Exception as error:
             return render_exception(request, error)
-        # Only the CSRF middleware refuses in plain text.
-        is_plain_text = response.headers.get("Content-Type", "").startswith("text/plain")
-        if response.status_code == 403 and is_plain_text:
-            return render_error_page(request, 403, CSRF_ERROR_MESSAGE)
         if is_expired_submission(request, response):
-            templates: Jinja2Templates = request.app.state.templates
-            return templates.TemplateResponse(request, "session_expired.html", status_code=401)
+            return render_expired_session_page(request, 401)
         return response
 
 
@@ -106,20 +119,11 @@ class SecurityHeadersMiddleware(BaseHTTPMiddleware):
 
 
 class UploadLimitMiddleware:
-    """Raises the API's body limit for requests with a validly signed session cookie."""
+    """Allows a body above the API's limit only with a validly signed session cookie."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
-        self.upload_app = RequestBodyLimitMiddleware(app, max_body_size=MAX_UPLOAD_BYTES)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        app = self.select_upload_app(Request(scope)) if scope.get("session") else self.app
-        await app(scope, receive, send)
-
-    def select_upload_app(self, request: Request) -> ASGIApp:
-        content_length = int(request.headers.get("Content-Length", 0))
-        if content_length <= MAX_UPLOAD_BYTES:
-            return self.upload_app
-        # The page reads no body. Under a lower limit, Starlette replaces it with English text.
-        page = render_error_page(request, 413)
-        return RequestBodyLimitMiddleware(page, max_body_size=content_length)
+        max_body_bytes = MAX_UPLOAD_BYTES if scope.get("session") else MAX_BODY_BYTES
+        await RequestBodyLimitMiddleware(self.app, max_body_bytes)(scope, receive, send)

@@ -14,11 +14,23 @@ from rozeta.core.errors import DomainError, InvalidInputError, UnauthorizedError
 
 logger = logging.getLogger(__name__)
 
+# Python 3.13 renamed these statuses, and a code must not depend on the interpreter.
+RENAMED_STATUS_CODES = {413: "content_too_large", 416: "range_not_satisfiable"}
+
 
 def create_error_response(
     status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
     return JSONResponse({"code": code, "message": message}, status_code, headers)
+
+
+def get_error_code(status_code: int) -> str:
+    return RENAMED_STATUS_CODES.get(status_code, HTTPStatus(status_code).name.lower())
+
+
+def render_status_error(_: Request, status_code: int) -> JSONResponse:
+    code = get_error_code(status_code)
+    return create_error_response(status_code, code, code.replace("_", " ").title())
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -36,7 +48,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).name.lower()
+        code = get_error_code(error.status_code)
         return create_error_response(error.status_code, code, error.detail, error.headers)
 
     @app.exception_handler(exc.DataError)
@@ -52,3 +64,8 @@ def add_error_handlers(app: FastAPI) -> None:
         return create_error_response(
             503, "database_unavailable", "The database is unavailable.", {"Retry-After": "5"}
         )
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, _: Exception) -> JSONResponse:
+        # Starlette raises the exception again after this response, and uvicorn logs it.
+        return render_status_error(request, 500)

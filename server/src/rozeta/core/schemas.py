@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 from rozeta.core.clock import MAX_DATE, MIN_DATE
 from rozeta.core.errors import InvalidInputError
 
+MAX_BODY_BYTES = 256 * 1024
 MAX_RECORD_ID = 2**31 - 1
 
 ItemT = TypeVar("ItemT")
