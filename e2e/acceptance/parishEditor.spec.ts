@@ -116,6 +116,26 @@ test('a saved Midnight Mass shows in the list of feasts', async ({ page }) => {
   await expect(page.getByText('24:00 – Pasterka')).toBeVisible();
 });
 
+test('hours that another priest has changed are replaced only after a question', async ({
+  page,
+  api,
+}) => {
+  const hoursPath = `/parishes/${parishId}/hours/2093-12-30`;
+  const listTimes = async () =>
+    (await (await api.get(hoursPath, { headers })).json()).times.map((item) => item.time);
+  await page.goto(`/clergy-panel/parish/${parishId}/hours/2093-12-30`);
+  await getButton(page, 'Add a time').click();
+  await page.getByRole('textbox', { name: 'Time' }).fill('20:15');
+  await api.put(hoursPath, { headers, data: { times: [] } });
+
+  await getButton(page, 'Save hours').click();
+  await expect(page.getByRole('dialog')).toContainText('Someone else has changed this');
+  expect(await listTimes()).toEqual([]);
+  await getButton(page, 'Save my version').click();
+
+  await expect.poll(listTimes).toContain('20:15');
+});
+
 test('leaving unsaved hours asks first', async ({ page }) => {
   await page.goto(`/clergy-panel/parish/${parishId}?tab=hours`);
   await getButton(page, /^Change or cancel Masses/).click();

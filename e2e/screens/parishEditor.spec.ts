@@ -74,6 +74,13 @@ capturePath('parish-editor-day-triduum', `${EDITOR_PATH}/hours/2027-03-27`);
 capturePath('parish-editor-day-cancel', `${EDITOR_PATH}/hours/2027-12-24`, (page) =>
   pressButton(page, 'Odwołaj wszystkie Msze'),
 );
+capturePath('parish-editor-day-conflict', `${EDITOR_PATH}/hours/2027-12-24`, async (page) => {
+  await page.route('**/parishes/1/hours/*', (route) =>
+    route.request().method() === 'PUT' ? route.fulfill({ status: 409 }) : route.fallback(),
+  );
+  await pressButton(page, 'Zapisz godziny');
+  await page.getByRole('dialog').waitFor();
+});
 
 captureScreen('holy-day-today', openHolyDayEve);
 captureScreen('holy-day-eve-masses', async (page) => {

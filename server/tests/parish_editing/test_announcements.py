@@ -103,3 +103,39 @@ def test_withdrawal_cancels_a_waiting_notification(
     priest_client.delete(announcement_path)
 
     assert list_push_messages() == []
+
+
+@pytest.mark.parametrize(
+    ("expected_body", "expected_status", "expected_text"),
+    [("Roraty", 204, "Kolęda"), ("Opłatki", 409, "Roraty"), ("", 409, "Roraty")],
+)
+def test_correction_needs_the_current_text(
+    publish_body,
+    priest_client,
+    announcement_path,
+    list_public_items,
+    expected_body,
+    expected_status,
+    expected_text,
+):
+    publish_body("Roraty")
+
+    response = priest_client.put(
+        announcement_path, json={"body": "Kolęda", "expectedBody": expected_body}
+    )
+
+    assert response.status_code == expected_status
+    assert [item["body"] for item in list_public_items("/announcements")] == [expected_text]
+
+
+def test_repeated_publication_is_no_conflict(priest_client, announcement_path):
+    body = {"body": "Roraty\r\no 6:00 ", "expectedBody": ""}
+    priest_client.put(announcement_path, json=body)
+
+    assert priest_client.put(announcement_path, json=body).status_code == 204
+
+
+def test_withdrawn_text_is_no_conflict(priest_client, announcement_path):
+    body = {"body": "Kolęda", "expectedBody": "Roraty"}
+
+    assert priest_client.put(announcement_path, json=body).status_code == 204

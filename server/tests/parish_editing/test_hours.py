@@ -144,3 +144,35 @@ def test_night_change_waits_for_the_morning_unless_it_is_for_tomorrow(
     save_hours(day)
 
     assert list_push_messages()[0].send_at == expected_instant
+
+
+@pytest.fixture
+def move_evening_mass(priest_client, parish_path):
+    def move_mass(time):
+        body = {"times": [{**MASS, "time": time}], "expectedTimes": [{**MASS, "time": "18:00"}]}
+        return priest_client.put(f"{parish_path}/hours/2026-12-22", json=body)
+
+    return move_mass
+
+
+def test_stale_hours_are_refused(move_evening_mass, list_masses):
+    move_evening_mass("17:00")
+
+    response = move_evening_mass("19:00")
+
+    assert (response.status_code, list_masses("2026-12-22")) == (409, [("17:00", True)])
+
+
+def test_stale_hours_notify_nobody(move_evening_mass, list_push_messages):
+    move_evening_mass("17:00")
+
+    move_evening_mass("19:00")
+
+    [message] = list_push_messages()
+    assert "17:00" in message.body
+
+
+def test_repeated_hours_are_no_conflict(move_evening_mass):
+    move_evening_mass("17:00")
+
+    assert move_evening_mass("17:00").status_code == 204

@@ -126,3 +126,25 @@ def test_each_change_is_audited_once_without_names(
         ("delete", "21 grudnia 2026, godz. 18:00"),
         ("create", "21 grudnia 2026, godz. 18:00"),
     ]
+
+
+@pytest.fixture
+def edit_single_intention(priest_client, intention_path):
+    priest_client.put(intention_path, json=SINGLE_INTENTION)
+    return lambda text: priest_client.put(
+        intention_path, json={**SINGLE_INTENTION, "text": text, "expectedValues": SINGLE_INTENTION}
+    )
+
+
+def test_stale_edit_is_refused(edit_single_intention, list_texts):
+    edit_single_intention("Za chorych")
+
+    response = edit_single_intention("Za zmarłych")
+
+    assert (response.status_code, list_texts()[0]) == (409, "Za chorych")
+
+
+def test_repeated_edit_is_no_conflict(edit_single_intention):
+    edit_single_intention("Za chorych ")
+
+    assert edit_single_intention("Za chorych ").status_code == 204

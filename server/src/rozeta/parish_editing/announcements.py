@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 from rozeta.accounts.audit import AuditAction
 from rozeta.parish_editing import push
 from rozeta.parish_editing.access import ParishEditor, record_edit
+from rozeta.parish_editing.conflicts import validate_expected_value
 from rozeta.parish_editing.formatting import format_full_date
 from rozeta.parishes import bulletin
 from rozeta.parishes.service import lock_parish
@@ -20,7 +21,7 @@ def record_announcement_edit(
 
 
 def publish_announcement(
-    session: Session, *, editor: ParishEditor, week_of: date, body: str
+    session: Session, *, editor: ParishEditor, week_of: date, body: str, expected_body: str | None
 ) -> None:
     parish_id = editor.parish.id
     lock_parish(session, parish_id=parish_id)
@@ -30,6 +31,7 @@ def publish_announcement(
         record_announcement_edit(session, editor, AuditAction.CREATE, record.week_of)
         push.schedule_announcement_push(session, parish_id=parish_id, sunday=record.week_of)
     elif previous_body != record.body:
+        validate_expected_value(expected=expected_body, previous=previous_body, saved=record.body)
         record_announcement_edit(session, editor, AuditAction.UPDATE, record.week_of)
 
 

@@ -13,6 +13,7 @@ from rozeta.core.errors import InvalidInputError
 from rozeta.liturgical_calendar.service import list_calendar_days
 from rozeta.liturgical_calendar.types import CalendarDay
 from rozeta.parish_editing.access import ParishEditor, record_edit
+from rozeta.parish_editing.conflicts import validate_expected_value
 from rozeta.parish_editing.formatting import (
     describe_day_hours,
     format_full_date,
@@ -96,7 +97,13 @@ def list_feasts_and_overrides(
 
 
 @contextmanager
-def track_hours_edit(session: Session, *, editor: ParishEditor, day: date) -> Iterator[None]:
+def track_hours_edit(
+    session: Session,
+    *,
+    editor: ParishEditor,
+    day: date,
+    expected_times: list[DayTime] | None = None,
+) -> Iterator[None]:
     """Audit the enclosed write and notify about it, unless it changes nothing."""
     if day < get_today():
         raise InvalidInputError(
@@ -108,6 +115,9 @@ def track_hours_edit(session: Session, *, editor: ParishEditor, day: date) -> It
     with notify_on_hours_change(session, parish_id=parish_id, day=day):
         yield
     hours = get_day_hours(session, parish_id=parish_id, day=day)
+    validate_expected_value(
+        expected=expected_times, previous=previous_hours.times, saved=hours.times
+    )
     if hours == previous_hours:
         return
     if not hours.has_override:
@@ -125,9 +135,14 @@ def confirm_day_hours(session: Session, *, editor: ParishEditor, day: date) -> N
 
 
 def replace_day_hours(
-    session: Session, *, editor: ParishEditor, day: date, times: Sequence[OverrideTimeInput]
+    session: Session,
+    *,
+    editor: ParishEditor,
+    day: date,
+    times: Sequence[OverrideTimeInput],
+    expected_times: list[DayTime] | None,
 ) -> None:
-    with track_hours_edit(session, editor=editor, day=day):
+    with track_hours_edit(session, editor=editor, day=day, expected_times=expected_times):
         overrides.replace_day_override(session, parish_id=editor.parish.id, day=day, times=times)
 
 

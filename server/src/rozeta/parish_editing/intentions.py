@@ -14,6 +14,7 @@ from rozeta.core.errors import InvalidInputError
 from rozeta.core.validation import validate_optional_text
 from rozeta.curia.announcements.grammar import format_time
 from rozeta.parish_editing.access import ParishEditor, record_edit
+from rozeta.parish_editing.conflicts import validate_expected_value
 from rozeta.parish_editing.formatting import format_full_date
 from rozeta.parish_editing.intention_parser import ParsedIntentions, parse_intentions
 from rozeta.parish_editing.schemas import (
@@ -123,6 +124,10 @@ def publish_intentions(session: Session, *, editor: ParishEditor, text: str) -> 
     )
 
 
+def read_values(record: Intention) -> IntentionInput:
+    return IntentionInput(record.date, record.time, record.text)
+
+
 def record_intention_edit(
     session: Session, editor: ParishEditor, action: AuditAction, record: Intention
 ) -> None:
@@ -135,17 +140,28 @@ def create_intention(session: Session, *, editor: ParishEditor, values: Intentio
     record = Intention(parish_id=editor.parish.id, **asdict(values))
     lock_parish(session, parish_id=record.parish_id)
     stored = list_stored_intentions(session, parish_id=record.parish_id, dates=[record.date])
-    if IntentionInput(record.date, record.time, record.text) not in stored:
+    if read_values(record) not in stored:
         session.add(record)
         record_intention_edit(session, editor, AuditAction.CREATE, record)
 
 
 def update_intention(
-    session: Session, *, editor: ParishEditor, intention_id: int, values: IntentionInput
+    session: Session,
+    *,
+    editor: ParishEditor,
+    intention_id: int,
+    values: IntentionInput,
+    expected_values: IntentionInput | None,
 ) -> None:
-    lock_parish(session, parish_id=editor.parish.id)
-    record = bulletin.update_intention(
-        session, parish_id=editor.parish.id, intention_id=intention_id, values=values
+    parish_id = editor.parish.id
+    lock_parish(session, parish_id=parish_id)
+    record = bulletin.get_intention(session, parish_id=parish_id, intention_id=intention_id)
+    previous_values = read_values(record)
+    bulletin.update_intention(
+        session, parish_id=parish_id, intention_id=intention_id, values=values
+    )
+    validate_expected_value(
+        expected=expected_values, previous=previous_values, saved=read_values(record)
     )
     if session.is_modified(record):
         record_intention_edit(session, editor, AuditAction.UPDATE, record)

@@ -1,4 +1,7 @@
-"""Every route answers 403 unless the caller may edit the parish `id`. Every write is idempotent."""
+"""Every route answers 403 unless the caller may edit the parish `id`.
+
+Every write is idempotent. One with an outdated `expected…` field answers 409.
+"""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -59,7 +62,13 @@ def publish_announcement(
 ) -> None:
     """Creates or corrects the announcements of the Sunday-to-Saturday week of `date`."""
     with begin_edit(database, caller, parish_id) as (session, editor):
-        announcements.publish_announcement(session, editor=editor, week_of=week_of, body=text.body)
+        announcements.publish_announcement(
+            session,
+            editor=editor,
+            week_of=week_of,
+            body=text.body,
+            expected_body=text.expected_body,
+        )
 
 
 @router.delete("/parishes/{id}/announcements/{date}", status_code=204)
@@ -102,11 +111,16 @@ def update_intention(
     caller: CurrentCaller,
     parish_id: PathId,
     intention_id: IntentionId,
-    body: schemas.IntentionValues,
+    body: schemas.IntentionUpdate,
 ) -> None:
+    expected_values = IntentionInput(**dict(body.expected_values)) if body.expected_values else None
     with begin_edit(database, caller, parish_id) as (session, editor):
         intentions.update_intention(
-            session, editor=editor, intention_id=intention_id, values=IntentionInput(**dict(body))
+            session,
+            editor=editor,
+            intention_id=intention_id,
+            values=IntentionInput(body.date, body.time, body.text),
+            expected_values=expected_values,
         )
 
 
@@ -137,7 +151,9 @@ def replace_day_hours(
     """`times` becomes the whole schedule of `date`. Without a Mass, the day shows as cancelled."""
     times = [OverrideTimeInput(**dict(item)) for item in body.times]
     with begin_edit(database, caller, parish_id) as (session, editor):
-        hours.replace_day_hours(session, editor=editor, day=day, times=times)
+        hours.replace_day_hours(
+            session, editor=editor, day=day, times=times, expected_times=body.expected_times
+        )
 
 
 @router.post("/parishes/{id}/hours/{date}/confirm", status_code=204)

@@ -17,7 +17,10 @@ TimeOfDay = Annotated[str, Field(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00
 
 
 class AnnouncementText(Schema):
+    """`expectedBody` is the published text that the edit started from, and empty for none."""
+
     body: str = Field(min_length=1, max_length=MAX_ANNOUNCEMENT_LENGTH)
+    expected_body: str | None = None
 
 
 class PastedIntentions(Schema):
@@ -28,6 +31,12 @@ class IntentionValues(Schema):
     date: SupportedDate
     time: TimeOfDay
     text: str = Field(min_length=1, max_length=MAX_INTENTION_LENGTH)
+
+
+class IntentionUpdate(IntentionValues):
+    """`expectedValues` are the stored values that the edit started from."""
+
+    expected_values: IntentionValues | None = None
 
 
 class RejectedLine(Schema):
@@ -69,7 +78,10 @@ class DayTime(Schema):
 
 
 class DayTimes(Schema):
+    """`expectedTimes` are the day's times that the edit started from."""
+
     times: list[DayTime] = Field(max_length=MAX_DAY_TIME_COUNT)
+    expected_times: list[DayTime] | None = None
 
 
 class ProperLiturgy(Schema):

@@ -65,13 +65,18 @@ def replace_intentions(
     return records
 
 
+def get_intention(session: Session, *, parish_id: int, intention_id: int) -> Intention:
+    record = session.scalar(select(Intention).filter_by(id=intention_id, parish_id=parish_id))
+    if record is None:
+        raise NotFoundError(f"Intention {intention_id} does not exist in parish {parish_id}.")
+    return record
+
+
 def update_intention(
     session: Session, *, parish_id: int, intention_id: int, values: IntentionInput
 ) -> Intention:
     validate_supported_date(values.date)
-    record = session.scalar(select(Intention).filter_by(id=intention_id, parish_id=parish_id))
-    if record is None:
-        raise NotFoundError(f"Intention {intention_id} does not exist in parish {parish_id}.")
+    record = get_intention(session, parish_id=parish_id, intention_id=intention_id)
     assign_fields(record, asdict(values))
     return record
 

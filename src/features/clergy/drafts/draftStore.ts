@@ -5,7 +5,7 @@ const DRAFT_RETENTION_MS = 120 * 24 * 60 * 60 * 1000;
 
 interface DraftState {
   /** Keyed by `getDraftKey`. */
-  drafts: Record<string, { text: string; savedAt: number }>;
+  drafts: Record<string, { text: string; baseText?: string; savedAt: number }>;
 }
 
 export const useDraftStore = createPersistedStore<DraftState>(
@@ -27,9 +27,10 @@ function omitDraft({ drafts }: DraftState, omittedKey: string): DraftState['draf
 }
 
 /** Updates the store at once, and rejects when the write to the device fails. */
-export async function saveDraft(key: string, text: string): Promise<void> {
+export async function saveDraft(key: string, text: string, publishedText?: string): Promise<void> {
+  const baseText = useDraftStore.getState().drafts[key]?.baseText ?? publishedText;
   await useDraftStore.setState((state) => ({
-    drafts: { ...omitDraft(state, key), [key]: { text, savedAt: Date.now() } },
+    drafts: { ...omitDraft(state, key), [key]: { text, baseText, savedAt: Date.now() } },
   }));
 }
 

@@ -42,6 +42,9 @@ class RecordView(ListView[ModelT]):
     create_template = "form.html"
     edit_template = "form.html"
 
+    def lock_record(self, session: Session, record_id: str) -> ModelT:
+        return self.load_record(session, record_id, for_update=True)
+
     def save_record(self, session: Session, record: ModelT, values: Values) -> ModelT:
         """Store `values` and return the saved row. On creation, `record` is an empty instance."""
         forms.assign_values(record, values)
@@ -111,7 +114,7 @@ class RecordView(ListView[ModelT]):
         def write_record(session: Session) -> ModelT:
             record, stored = self.model(), Values()
             if record_id is not None:
-                record = self.load_record(session, record_id, for_update=True)
+                record = self.lock_record(session, record_id)
                 stored = self.read_values(record)
                 if version != forms.compute_version(stored):
                     raise FormValidationError({forms.VERSION_KEY: STALE_VERSION_MESSAGE})
@@ -153,7 +156,7 @@ class RecordView(ListView[ModelT]):
         def delete_records(session: Session) -> set[str]:
             file_names = set()
             for record_id in pks:
-                record = self.load_record(session, record_id, for_update=True)
+                record = self.lock_record(session, record_id)
                 file_names |= self.list_file_names(self.read_values(record))
                 subject = self.get_audit_subject(session, record)
                 audit_request(session, request, AuditAction.DELETE, subject)

@@ -13,7 +13,7 @@ from rozeta.admin.records.columns import (
     get_parish_label,
 )
 from rozeta.admin.records.forms import Section
-from rozeta.admin.records.record_view import RecordView
+from rozeta.admin.records.parish_record_view import ParishRecordView
 from rozeta.admin.views.parishes import PARISH_FIELD
 from rozeta.core.errors import ConflictError
 from rozeta.parish_editing.push import cancel_announcement_push, schedule_announcement_push
@@ -22,7 +22,7 @@ from rozeta.parishes.models import Announcement, Intention, Parish
 from rozeta.parishes.service import lock_parish
 
 
-class IntentionView(RecordView[Intention]):
+class IntentionView(ParishRecordView[Intention]):
     model = Intention
     key = "intentions"
     roles = EDITORS
@@ -53,7 +53,7 @@ class IntentionView(RecordView[Intention]):
         return f"{format_value(record.date)} {record.time} ({get_parish_label(record.parish)})"
 
 
-class AnnouncementView(RecordView[Announcement]):
+class AnnouncementView(ParishRecordView[Announcement]):
     model = Announcement
     key = "announcements"
     roles = EDITORS

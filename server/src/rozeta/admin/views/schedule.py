@@ -20,6 +20,7 @@ from rozeta.admin.records.columns import (
 )
 from rozeta.admin.records.forms import Section
 from rozeta.admin.records.list_view import Command, ListView
+from rozeta.admin.records.parish_record_view import ParishRecordView
 from rozeta.admin.records.record_view import RecordView
 from rozeta.admin.transactions import run_in_transaction
 from rozeta.admin.views.parishes import PARISH_FIELD, get_parish_url
@@ -201,7 +202,7 @@ async def load_current_times(request: Request) -> list[Values]:
     return [asdict(item) for item in times]
 
 
-class DayOverrideView(RecordView[DayOverride]):
+class DayOverrideView(ParishRecordView[DayOverride]):
     model = DayOverride
     key = "overrides"
     roles = EDITORS

@@ -7,17 +7,20 @@ import { deleteDraft, getDraftKey, saveDraft, useDraftStore } from '../draftStor
 /**
  * The signed-in priest's unpublished text, which outlives a restart and his session.
  * `name` is a Sunday's date for announcements. `text` is undefined while he has no draft.
+ * `baseText` is the `publishedText` of the moment at which the draft was started.
  */
-export function useDraft(name: string) {
+export function useDraft(name: string, publishedText?: string) {
   const key = useSessionStore(({ session }) => session && getDraftKey(session.clergyId, name));
+  const draft = useDraftStore(({ drafts }) => (key ? drafts[key] : undefined));
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
   return {
-    text: useDraftStore(({ drafts }) => (key ? drafts[key]?.text : undefined)),
+    text: draft?.text,
+    baseText: draft?.baseText,
     hasSaveFailed,
     saveText(text: string) {
       if (!key) return;
-      saveDraft(key, text).then(
+      saveDraft(key, text, publishedText).then(
         () => setHasSaveFailed(false),
         () => setHasSaveFailed(true),
       );

@@ -34,7 +34,7 @@ interface AnnouncementCardProps {
 export function AnnouncementCard({ announcement, onCorrect }: AnnouncementCardProps) {
   const { t } = useTranslation();
   const { parishId, weekOf, body } = announcement;
-  const draft = useDraft(weekOf);
+  const draft = useDraft(weekOf, body);
   const mutation = useParishMutation();
   const title = t('parishEditor.announcements.sunday', { date: formatDate(weekOf, 'dayMonth') });
 

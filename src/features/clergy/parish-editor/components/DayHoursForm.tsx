@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -9,52 +8,32 @@ import {
   ListGroup,
   MessageBanner,
   ScreenScroll,
-  showErrorToast,
   SurfaceCard,
 } from '@/components';
 import { formatDate } from '@/i18n/format';
-import { replaceDayHours, type DayHours, type Parish } from '@/services/api/generated';
+import { type DayHours, type Parish } from '@/services/api/generated';
 import { isCelebration } from '@/utils/massOccurrences';
 import { capitalizeText } from '@/utils/text';
 
-import type { ParishMutation } from '../hooks/useParishMutation';
-import {
-  appendEntry,
-  appendLiturgy,
-  convertEntry,
-  createEntries,
-  findEntryErrors,
-  findMissingLiturgy,
-} from '../timeEntries';
+import { useDayHoursForm } from '../hooks/useDayHoursForm';
+import { appendEntry, appendLiturgy, findEntryErrors, findMissingLiturgy } from '../timeEntries';
 import { DayResetButtons } from './DayResetButtons';
 import { FormExitGuard } from './FormExitGuard';
+import { HoursConflictSheet } from './HoursConflictSheet';
 import { SaveFooter } from './SaveFooter';
 import { TimeEntryRow } from './TimeEntryRow';
 
 interface DayHoursFormProps {
   day: DayHours;
   parish: Parish;
-  mutation: ParishMutation;
 }
 
-export function DayHoursForm({ day, parish, mutation }: DayHoursFormProps) {
+export function DayHoursForm({ day, parish }: DayHoursFormProps) {
   const { t } = useTranslation();
-  const initialEntries = createEntries(day);
-  const [entries, setEntries] = useState(initialEntries);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const form = useDayHoursForm(parish.id, day);
+  const { mutation, entries, updateEntries } = form;
   const celebrationKind = day.properLiturgy?.kind ?? 'mass';
   const missingLiturgy = findMissingLiturgy(day, entries);
-
-  const saveHours = () => {
-    setIsSubmitted(true);
-    if (entries.some((entry) => findEntryErrors(entry, entries)))
-      return showErrorToast(t('parishEditor.hours.invalid'));
-    mutation.mutate({
-      request: (options) =>
-        replaceDayHours(parish.id, day.date, { times: entries.map(convertEntry) }, options),
-      successMessage: t('parishEditor.hours.saved'),
-    });
-  };
 
   return (
     <>
@@ -84,13 +63,15 @@ export function DayHoursForm({ day, parish, mutation }: DayHoursFormProps) {
                 entry={entry}
                 parish={parish}
                 kinds={[celebrationKind, 'confession', 'adoration']}
-                errors={isSubmitted ? findEntryErrors(entry, entries) : undefined}
+                errors={form.isSubmitted ? findEntryErrors(entry, entries) : undefined}
                 onChange={(changedEntry) =>
-                  setEntries((current) =>
+                  updateEntries((current) =>
                     current.map((item) => (item.key === entry.key ? changedEntry : item)),
                   )
                 }
-                onRemove={() => setEntries(entries.filter((item) => item !== entry))}
+                onRemove={() =>
+                  updateEntries((current) => current.filter((item) => item.key !== entry.key))
+                }
               />
             ))}
           </ListGroup>
@@ -102,7 +83,7 @@ export function DayHoursForm({ day, parish, mutation }: DayHoursFormProps) {
               size="small"
               icon="star"
               label={t('parishEditor.hours.addLiturgy', { name: missingLiturgy.name })}
-              onPress={() => setEntries(appendLiturgy(entries, missingLiturgy))}
+              onPress={() => updateEntries((current) => appendLiturgy(current, missingLiturgy))}
             />
           )}
           <LabeledButton
@@ -110,19 +91,33 @@ export function DayHoursForm({ day, parish, mutation }: DayHoursFormProps) {
             size="small"
             icon="plus"
             label={t('parishEditor.hours.add')}
-            onPress={() => setEntries(appendEntry(entries, { kind: celebrationKind }))}
+            onPress={() =>
+              updateEntries((current) => appendEntry(current, { kind: celebrationKind }))
+            }
           />
         </ControlRow>
-        <DayResetButtons day={day} parishId={parish.id} mutation={mutation} />
+        <DayResetButtons
+          day={day}
+          parishId={parish.id}
+          mutation={mutation}
+          onCancelMasses={form.cancelMasses}
+        />
         <AppText variant="caption" color="textSecondary" align="center">
           {t('parishEditor.hours.effectHint')}
         </AppText>
       </ScreenScroll>
-      <SaveFooter mutation={mutation} label={t('parishEditor.hours.save')} onPress={saveHours} />
-      <FormExitGuard
-        isDirty={JSON.stringify(entries) !== JSON.stringify(initialEntries)}
-        isSaved={mutation.isSuccess}
+      <SaveFooter
+        mutation={mutation}
+        label={t('parishEditor.hours.save')}
+        onPress={form.saveEntries}
       />
+      <HoursConflictSheet
+        day={day}
+        parish={parish}
+        mutation={mutation}
+        onOverwrite={form.overwriteHours}
+      />
+      <FormExitGuard isDirty={form.isDirty} isSaved={mutation.isSuccess} />
     </>
   );
 }

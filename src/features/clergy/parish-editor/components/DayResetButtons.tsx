@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { replaceDayHours, restoreDayHours, type DayHours } from '@/services/api/generated';
+import { restoreDayHours, type DayHours } from '@/services/api/generated';
 import { isCelebration } from '@/utils/massOccurrences';
 
 import type { ParishMutation } from '../hooks/useParishMutation';
@@ -10,18 +10,13 @@ interface DayResetButtonsProps {
   day: DayHours;
   parishId: number;
   mutation: ParishMutation;
+  onCancelMasses: () => void;
 }
 
-/** Cancels all Masses of `day`, which keeps confession and adoration, or removes its override. */
-export function DayResetButtons({ day, parishId, mutation }: DayResetButtonsProps) {
+/** Cancels all Masses of `day`, or removes its override. */
+export function DayResetButtons({ day, parishId, mutation, onCancelMasses }: DayResetButtonsProps) {
   const { t } = useTranslation();
-  const devotions = day.times.filter((item) => !isCelebration(item));
 
-  const cancelMasses = () =>
-    mutation.mutate({
-      request: (options) => replaceDayHours(parishId, day.date, { times: devotions }, options),
-      successMessage: t('parishEditor.hours.saved'),
-    });
   const restoreHours = () =>
     mutation.mutate({
       request: (options) => restoreDayHours(parishId, day.date, options),
@@ -54,7 +49,7 @@ export function DayResetButtons({ day, parishId, mutation }: DayResetButtonsProp
           confirmLabel={t('parishEditor.hours.cancelConfirm')}
           message={t('parishEditor.hours.noMassMessage')}
           disabled={mutation.isPending}
-          onConfirm={cancelMasses}
+          onConfirm={onCancelMasses}
         />
       )}
     </>

@@ -2,17 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateStepper, ScreenScroll, TextField } from '@/components';
-import { formatTime } from '@/i18n/format';
+import { formatDate, formatTime } from '@/i18n/format';
 import {
   createIntention,
   deleteIntention,
   updateIntention,
   type Intention,
+  type IntentionValues,
 } from '@/services/api/generated';
 
 import { useParishMutation } from '../hooks/useParishMutation';
 import { findTimeError, parseTimeInput } from '../timeInput';
 import { ConfirmButton } from './ConfirmButton';
+import { ConflictSheet } from './ConflictSheet';
 import { FormExitGuard } from './FormExitGuard';
 import { PublicNamesNote } from './PublicNamesNote';
 import { SaveFooter } from './SaveFooter';
@@ -20,17 +22,25 @@ import { TimeField } from './TimeField';
 
 const MAX_INTENTION_LENGTH = 1000;
 
+function getValues({ date, time, text }: Intention): IntentionValues {
+  return { date, time, text };
+}
+
+function describeIntention({ date, time, text }: Intention): string {
+  return `${formatDate(date, 'dayMonth')}, ${formatTime(time)}\n${text}`;
+}
+
 interface IntentionFormProps {
   parishId: number;
   initialDate: string;
-  /** Absent for a new intention. It is read once, so a refetch does not reset the form. */
-  initialIntention?: Intention;
+  /** Absent for a new or deleted intention. A refetch that changes it does not reset the form. */
+  publishedIntention?: Intention;
 }
 
-export function IntentionForm({ parishId, initialDate, initialIntention }: IntentionFormProps) {
+export function IntentionForm({ parishId, initialDate, publishedIntention }: IntentionFormProps) {
   const { t } = useTranslation();
   const mutation = useParishMutation({ hasInlineError: true });
-  const [intention] = useState(initialIntention);
+  const [intention] = useState(publishedIntention);
   const initialValues = {
     date: intention?.date ?? initialDate,
     time: formatTime(intention?.time ?? ''),
@@ -41,14 +51,19 @@ export function IntentionForm({ parishId, initialDate, initialIntention }: Inten
   const timeError = findTimeError(values.time);
   const textError = values.text.trim() ? undefined : t('parishEditor.intentions.textRequired');
 
-  const saveIntention = () => {
+  const saveIntention = (replacedIntention?: Intention) => {
     setIsSubmitted(true);
     const time = parseTimeInput(values.time);
     if (!time || timeError || textError) return;
     mutation.mutate({
       request: (options) =>
-        intention
-          ? updateIntention(parishId, intention.id, { ...values, time }, options)
+        replacedIntention
+          ? updateIntention(
+              parishId,
+              replacedIntention.id,
+              { ...values, time, expectedValues: getValues(replacedIntention) },
+              options,
+            )
           : createIntention(parishId, { ...values, time }, options),
       successMessage: t('parishEditor.intentions.saved'),
     });
@@ -94,7 +109,12 @@ export function IntentionForm({ parishId, initialDate, initialIntention }: Inten
       <SaveFooter
         mutation={mutation}
         label={t('parishEditor.intentions.save')}
-        onPress={saveIntention}
+        onPress={() => saveIntention(intention)}
+      />
+      <ConflictSheet
+        mutation={mutation}
+        publishedText={publishedIntention && describeIntention(publishedIntention)}
+        onOverwrite={() => saveIntention(publishedIntention)}
       />
       <FormExitGuard
         isDirty={JSON.stringify(values) !== JSON.stringify(initialValues)}

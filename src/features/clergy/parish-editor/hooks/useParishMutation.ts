@@ -1,4 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type InvalidateOptions } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast, showToast } from '@/components';
@@ -16,7 +17,14 @@ interface ParishWrite {
   successMessage: string;
 }
 
+/** True when another editor has changed or deleted the item. */
+function isConflictError(error: unknown): boolean {
+  const status = getErrorStatus(error);
+  return status === 409 || status === 404;
+}
+
 export function getSaveErrorKey(error: unknown) {
+  if (isConflictError(error)) return 'parishEditor.saveError.conflict';
   if (getErrorStatus(error) === 403) return 'parishEditor.saveError.forbidden';
   return isUnreachableError(error)
     ? 'parishEditor.saveError.unreachable'
@@ -29,22 +37,36 @@ export function useParishMutation({ hasInlineError = false } = {}) {
   const queryClient = useQueryClient();
   const sendPrivateRequest = usePrivateRequest();
   const refreshPublicPage = useParishRefresh();
+  const [hasConflict, setHasConflict] = useState(false);
 
-  return useMutation({
-    mutationFn: ({ request }: ParishWrite) => sendPrivateRequest(request),
+  const refetchContent = (options?: InvalidateOptions) =>
+    Promise.all(
+      [PARISH_EDITOR_KEY, TEMPLATE_KEY].map((key) =>
+        queryClient.invalidateQueries({ queryKey: [PRIVATE_QUERY_KEY, key] }, options),
+      ),
+    );
+
+  const mutation = useMutation({
+    mutationFn: async ({ request }: ParishWrite) => {
+      try {
+        await sendPrivateRequest(request);
+      } catch (error) {
+        // A conflict is shown with the other version, so a failed refetch replaces the error.
+        if (isConflictError(error)) await refetchContent({ throwOnError: true });
+        throw error;
+      }
+    },
     onSuccess: async (_, { successMessage }) => {
       void refreshPublicPage();
-      await Promise.all(
-        [PARISH_EDITOR_KEY, TEMPLATE_KEY].map((key) =>
-          queryClient.invalidateQueries({ queryKey: [PRIVATE_QUERY_KEY, key] }),
-        ),
-      );
+      await refetchContent();
       showToast(successMessage);
     },
     onError: (error) => {
+      setHasConflict(isConflictError(error));
       if (!hasInlineError) showErrorToast(t(getSaveErrorKey(error)));
     },
   });
+  return { ...mutation, hasConflict, dismissConflict: () => setHasConflict(false) };
 }
 
 export type ParishMutation = ReturnType<typeof useParishMutation>;

@@ -13,10 +13,11 @@ import { AnnouncementText } from '@/features/faithful/my-parish';
 import { publishAnnouncement } from '@/services/api/generated';
 import type { ClergyScreenProps } from '@/types/routes/clergy';
 
+import { ConflictSheet } from '../components/ConflictSheet';
 import { SaveFooter } from '../components/SaveFooter';
 import { useParishMutation } from '../hooks/useParishMutation';
 
-function getPublishState(text: string, publishedBody: string | null | undefined) {
+function getPublishState(text: string, publishedBody: string) {
   if (!text.trim()) return 'empty';
   if (hasPlaceholder(text)) return 'placeholder';
   return publishedBody ? 'correction' : 'new';
@@ -31,13 +32,15 @@ export function AnnouncementPublishScreen({
   const { text = '', draft, query } = useAnnouncementText(sunday);
   const { data: template, fallback } = useQueryContent({ query });
   const mutation = useParishMutation({ hasInlineError: true });
-  const state = getPublishState(text, template?.publishedBody);
+  const publishedBody = template?.publishedBody ?? '';
+  const state = getPublishState(text, publishedBody);
   const isPublishable = state === 'new' || state === 'correction';
 
-  const publishText = () =>
+  const publishText = (expectedBody: string) =>
     mutation.mutate(
       {
-        request: (options) => publishAnnouncement(parishId, sunday, { body: text }, options),
+        request: (options) =>
+          publishAnnouncement(parishId, sunday, { body: text, expectedBody }, options),
         successMessage: t('parishEditor.announcements.saved'),
       },
       {
@@ -78,9 +81,14 @@ export function AnnouncementPublishScreen({
           icon="megaphone"
           label={t('parishEditor.announcements.publish')}
           disabled={!isPublishable}
-          onPress={publishText}
+          onPress={() => publishText(draft.baseText ?? publishedBody)}
         />
       )}
+      <ConflictSheet
+        mutation={mutation}
+        publishedText={publishedBody}
+        onOverwrite={() => publishText(publishedBody)}
+      />
     </Screen>
   );
 }

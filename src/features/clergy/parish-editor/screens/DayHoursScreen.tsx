@@ -10,13 +10,11 @@ import type { ClergyScreenProps } from '@/types/routes/clergy';
 import { DayHoursForm } from '../components/DayHoursForm';
 import { PARISH_EDITOR_KEY, useEditableParishQuery } from '../hooks/useEditableParish';
 import { useEditorContent } from '../hooks/useEditorContent';
-import { useParishMutation } from '../hooks/useParishMutation';
 
 export function DayHoursScreen({ route }: ClergyScreenProps<'DayHours'>) {
   const { t } = useTranslation();
   const { parishId } = route.params;
   const date = useRouteDate(route.params.date);
-  const mutation = useParishMutation({ hasInlineError: true });
   const parishQuery = useEditableParishQuery(parishId);
   const dayQuery = usePrivateQuery([PARISH_EDITOR_KEY, parishId, 'hours', date], (options) =>
     getDayHours(parishId, date, options),
@@ -30,8 +28,7 @@ export function DayHoursScreen({ route }: ClergyScreenProps<'DayHours'>) {
     <Screen>
       <ScreenHeader title={t('parishEditor.hours.title')} />
       {formProps ? (
-        // The key restarts a form that opened on cached hours which have changed since.
-        <DayHoursForm key={JSON.stringify(day)} mutation={mutation} {...formProps} />
+        <DayHoursForm key={date} {...formProps} />
       ) : (
         <ScreenScroll>{fallback}</ScreenScroll>
       )}

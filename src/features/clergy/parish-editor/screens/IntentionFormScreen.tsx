@@ -25,7 +25,7 @@ export function IntentionFormScreen({ route }: ClergyScreenProps<'IntentionForm'
         <IntentionForm
           parishId={parishId}
           initialDate={date}
-          initialIntention={content.intentions.find((item) => item.id === intentionId)}
+          publishedIntention={content.intentions.find((item) => item.id === intentionId)}
         />
       ) : (
         <ScreenScroll>{fallback}</ScreenScroll>

@@ -22,8 +22,8 @@ const DRAFT_KEY = '7/2027-02-07';
 
 const getDraftText = () => useDraftStore.getState().drafts[DRAFT_KEY]?.text;
 
-async function renderPreview(text) {
-  await saveDraft(DRAFT_KEY, text);
+async function renderPreview(text, publishedText) {
+  await saveDraft(DRAFT_KEY, text, publishedText);
   await renderScreen(AnnouncementPublishScreen, { params: { parishId: 1, sunday: '2027-02-07' } });
 }
 
@@ -88,7 +88,7 @@ test('publishing sends the draft', async () => {
   await pressButton('Publish announcements');
   await screen.findByText('Announcements published');
 
-  expect(listPutBodies()).toEqual([{ body: 'Roraty' }]);
+  expect(listPutBodies()).toEqual([{ body: 'Roraty', expectedBody: 'Kolęda' }]);
 });
 
 test('a failed publication keeps the draft', async () => {
@@ -116,4 +116,38 @@ test('withdrawing keeps the text as a draft', async () => {
   await screen.findByText('Announcements withdrawn');
 
   expect(getDraftText()).toBe('Kolęda');
+});
+
+test('a draft records the published text that it started from', async () => {
+  getStringAsync.mockResolvedValue('Roraty');
+  await renderScreen(AnnouncementHelperScreen);
+
+  await pressButton('Paste from clipboard');
+  await screen.findByText('Roraty');
+
+  expect(useDraftStore.getState().drafts[DRAFT_KEY].baseText).toBe('Kolęda');
+});
+
+describe('a draft that is older than the published text', () => {
+  beforeEach(async () => {
+    apiMock.onPut(ANNOUNCEMENT_PATH).replyOnce(409).onPut(ANNOUNCEMENT_PATH).replyOnce(204);
+    await saveDraft(DRAFT_KEY, 'Ror', 'Opłatki');
+    await renderPreview('Roraty', 'Kolęda');
+    await pressButton('Publish announcements');
+  });
+
+  test('is kept while the published text is shown', async () => {
+    expect(await screen.findByText(/Parishioners now see:\s+Kolęda/)).toBeOnTheScreen();
+    expect(getDraftText()).toBe('Roraty');
+  });
+
+  test('replaces it once the priest confirms', async () => {
+    await pressButton('Save my version');
+    await screen.findByText('Announcements published');
+
+    expect(listPutBodies()).toEqual([
+      { body: 'Roraty', expectedBody: 'Opłatki' },
+      { body: 'Roraty', expectedBody: 'Kolęda' },
+    ]);
+  });
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock } from '@test/apiMock';
 import { setNow } from '@test/clock';
@@ -128,4 +129,56 @@ test('confession can be added with its end time', async () => {
   await pressButton('Save hours');
 
   expect(await waitForSavedTimes()).toMatchObject([{ kind: 'confession', endTime: '17:00' }]);
+});
+
+/** Another editor moves the Mass to 17:00, and a reconnection refetches the day. */
+async function receiveConcurrentEdit() {
+  await screen.findByText('Save hours');
+  const times = [createDayTime({ time: '17:00' })];
+  mockEditorApi({ days: [createDayHours({ hasOverride: true, times })] });
+  await act(() => {
+    onlineManager.setOnline(false);
+    onlineManager.setOnline(true);
+  });
+  await screen.findByRole('button', { name: /^Restore/ });
+}
+
+async function addMorningMass() {
+  await pressButton(/^Add a\stime/);
+  await fireEvent.changeText(screen.getByLabelText('Time'), '7');
+}
+
+test('an untouched form follows a refetch', async () => {
+  await renderDayForm();
+
+  await receiveConcurrentEdit();
+
+  expect(screen.getByRole('button', { name: /^17:00/ })).toBeOnTheScreen();
+});
+
+test('a refetch keeps the typed hours and the times that they started from', async () => {
+  await renderDayForm();
+  await addMorningMass();
+
+  await receiveConcurrentEdit();
+  await pressButton('Save hours');
+
+  expect(await waitForSavedTimes()).toMatchObject([{ time: '18:00' }, { time: '07:00' }]);
+  expect(listPutBodies()[0].expectedTimes).toMatchObject([{ time: '18:00' }]);
+});
+
+test('stale hours replace the other version once the priest confirms', async () => {
+  await renderDayForm();
+  await addMorningMass();
+  await receiveConcurrentEdit();
+  apiMock
+    .onPut('/parishes/1/hours/2027-02-10')
+    .reply(({ data }) => [JSON.parse(data).expectedTimes[0].time === '17:00' ? 204 : 409]);
+  await pressButton('Save hours');
+  await screen.findByText(/Parishioners now see:\s+17:00\s·\sMass/);
+
+  await pressButton('Save my version');
+  await screen.findByText('Change saved');
+
+  expect(listPutBodies()[1].times).toMatchObject([{ time: '18:00' }, { time: '07:00' }]);
 });

@@ -119,7 +119,14 @@ test('a single intention can be edited', async () => {
   await saveIntentionText('Za Adama');
   await screen.findByText('Intention saved');
 
-  expect(listPutBodies()).toEqual([{ date: '2027-02-08', time: '07:00', text: 'Za Adama' }]);
+  expect(listPutBodies()).toEqual([
+    {
+      date: '2027-02-08',
+      time: '07:00',
+      text: 'Za Adama',
+      expectedValues: { date: '2027-02-08', time: '07:00', text: 'Za Ewę' },
+    },
+  ]);
 });
 
 test('a failed edit keeps the typed text', async () => {
@@ -135,4 +142,49 @@ test('a blank intention shows its error', async () => {
   await saveIntentionText(' ');
 
   expect(await screen.findByText('Type the intention.')).toBeOnTheScreen();
+});
+
+/** Refuses the next edit with `status`, after which the parish has `intentions`. */
+function mockConcurrentEdit(status, intentions) {
+  apiMock.onPut('/parishes/1/intentions/5').replyOnce(() => {
+    mockEditorApi({ intentions });
+    return [status];
+  });
+}
+
+test('a confirmed overwrite expects the version that it showed', async () => {
+  mockConcurrentEdit(409, [{ ...INTENTION, text: 'Za Ewę i Jana' }]);
+  apiMock.onPut('/parishes/1/intentions/5').replyOnce(204);
+  await saveIntentionText('Za Adama');
+  await screen.findByText(/Za Ewę i\sJana/);
+
+  await pressButton('Save my version');
+  await screen.findByText('Intention saved');
+
+  expect(listPutBodies()[1]).toMatchObject({
+    text: 'Za Adama',
+    expectedValues: { text: 'Za Ewę i Jana' },
+  });
+});
+
+test('an intention that someone has deleted can be saved as a new one', async () => {
+  mockConcurrentEdit(404, []);
+  apiMock.onPost('/parishes/1/intentions').reply(204);
+  await saveIntentionText('Za Adama');
+
+  await pressButton('Save my version');
+
+  expect(await screen.findByText('Intention saved')).toBeOnTheScreen();
+});
+
+test('no overwrite is offered while the other version cannot be loaded', async () => {
+  apiMock.onPut('/parishes/1/intentions/5').reply(() => {
+    apiMock.onGet('/parishes/1/editable-content').networkError();
+    return [409];
+  });
+
+  await saveIntentionText('Za Adama');
+  await screen.findByText(/^Could not send/);
+
+  expect(screen.queryByText('Save my version')).toBeNull();
 });
