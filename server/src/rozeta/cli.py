@@ -66,6 +66,7 @@ def serve_api(
     """Serve the API and the admin."""
     # Invalid settings stop the command here, not each worker process in a restart loop.
     load_settings(Settings)
+    typer.echo(f"Starting on http://{host}:{port}.")
     uvicorn.run(
         "rozeta.app:create_production_app",
         factory=True,
@@ -74,6 +75,8 @@ def serve_api(
         workers=workers,
         # An access log would link client addresses to the pages that they read.
         access_log=False,
+        # At "info", uvicorn also logs the client address of every socket.
+        log_level="warning",
         # Clients send nothing on /live, and compression state costs memory per socket.
         ws_max_size=1024,
         ws_per_message_deflate=False,
