@@ -22,6 +22,8 @@ from rozeta.core.storage import MEDIA_URL_PREFIX, MediaStorage, PublicMediaFiles
 from rozeta.routers import ROUTERS
 from rozeta.settings import Settings, load_settings
 
+# At Python's default, a burst of requests is mostly spent rescanning the ones that are waiting.
+GC_ALLOCATION_THRESHOLD = 20_000
 # Without `content`, a route that returns a file would document its errors as that file type.
 ERROR_RESPONSE = {
     "model": ErrorResponse,
@@ -54,6 +56,8 @@ def create_api() -> FastAPI:
         # Both documentation pages load their scripts from other hosts.
         docs_url=None,
         redoc_url=None,
+        # FastAPI would otherwise look for OpenTelemetry providers on every request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     add_error_handlers(app)
     app.add_middleware(ApiBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
@@ -86,6 +90,7 @@ def create_app(
 def create_production_app() -> FastAPI:
     # A large response triggers full garbage collections, which then skip the imported modules.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     settings = load_settings(Settings)
     engine = create_database_engine(settings.database_url)
     return create_app(settings, session_factory=create_session_factory(engine))

@@ -1,8 +1,10 @@
 import asyncio
+import gzip
 
 import pytest
 from sqlalchemy import text, update
 
+from rozeta.core.database import create_database_engine
 from rozeta.core.response_cache import ResponseCache
 from rozeta.liturgy.models import Reading
 from tests.factories.liturgy import ReadingSetFactory
@@ -82,3 +84,26 @@ def test_full_cache_evicts_least_recently_used_entry(session_factory):
     cache = ResponseCache(session_factory, max_bytes=5000)
 
     assert count_loads(cache, [["a"], ["b"], ["c"], ["c"], ["a"]]) == 4
+
+
+def test_lookup_awaits_a_running_load(session_factory):
+    cache = ResponseCache(session_factory, poll_interval_seconds=3600)
+    lookups = []
+
+    async def load_body():
+        lookups.append(asyncio.create_task(cache.find_entry("key")))
+        await asyncio.sleep(0)
+        return b"{}"
+
+    async def look_up_during_load():
+        await cache.get_entry("key", load_body)
+        return await lookups[0]
+
+    assert gzip.decompress(asyncio.run(look_up_during_load()).gzipped_body) == b"{}"
+
+
+@pytest.mark.usefixtures("cached_response")
+def test_entry_that_cannot_be_revalidated_returns_503(client, session_factory, tmp_path):
+    session_factory.configure(bind=create_database_engine(f"postgresql:///rozeta?host={tmp_path}"))
+
+    assert client.get(URL).status_code == 503

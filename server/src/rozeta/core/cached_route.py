@@ -95,7 +95,7 @@ class CacheHitMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         handler = self.app
         if scope["type"] == "http" and is_cacheable(request := Request(scope)):
-            entry = self.cache.find_current_entry(get_url_key(request), get_minute_key(request))
+            entry = await self.cache.find_entry(get_url_key(request), get_minute_key(request))
             if entry:
                 handler = create_response(request, entry)
         await handler(scope, receive, send)

@@ -11,6 +11,7 @@ from dataclasses import dataclass
 from typing import Generic, Self, TypeVar
 
 from cachetools import LRUCache
+from sqlalchemy.exc import SQLAlchemyError
 
 from rozeta.core.database import SessionFactory
 from rozeta.core.revisions import Revisions, read_revisions
@@ -18,6 +19,8 @@ from rozeta.core.revisions import Revisions, read_revisions
 DEFAULT_MAX_BYTES = 24 * 1024 * 1024
 # Loads are CPU-bound. More threads would only starve the event loop, which serves the hits.
 MAX_CONCURRENT_LOADS = 3
+# Up to this size, compressing costs less than the switch to a thread.
+MAX_INLINE_COMPRESSION_BYTES = 16 * 1024
 # Covers the key and the Python objects of an entry, so that tiny bodies are bounded too.
 ENTRY_OVERHEAD_BYTES = 2048
 # A list's stamp changes with any edit of its resource. Leaving it out of the weak ETag keeps
@@ -41,6 +44,12 @@ class CacheEntry:
         return len(self.gzipped_body) + ENTRY_OVERHEAD_BYTES
 
 
+async def create_entry(body: bytes) -> CacheEntry:
+    if len(body) <= MAX_INLINE_COMPRESSION_BYTES:
+        return CacheEntry.from_body(body)
+    return await asyncio.to_thread(CacheEntry.from_body, body)
+
+
 class SingleFlight(Generic[ResultT]):
     """Shares one running task between the concurrent callers of one key."""
 
@@ -55,6 +64,14 @@ class SingleFlight(Generic[ResultT]):
             self._tasks[key].add_done_callback(lambda _: self._tasks.pop(key))
         # The shield keeps one disconnecting client from cancelling the task for the others.
         return await asyncio.shield(self._tasks[key])
+
+    def is_running(self, key: Hashable) -> bool:
+        return key in self._tasks
+
+    async def wait_until_done(self, key: Hashable) -> None:
+        """Wait for the task of `key`, if one is running, without raising its exception."""
+        if self.is_running(key):
+            await asyncio.wait([self._tasks[key]])
 
 
 class ResponseCache:
@@ -79,16 +96,23 @@ class ResponseCache:
 
     async def get_revisions(self) -> Revisions:
         """Return the content revisions, reread at most once per poll interval."""
-        if self._is_poll_due():
+        if time.monotonic() - self._polled_at >= self._poll_interval_seconds:
             await self._revision_polls.run_once(None, self._poll_revisions)
         return self._revisions
 
-    def find_current_entry(self, *keys: Hashable) -> CacheEntry | None:
-        """Return the entry of one of `keys`, unless the revisions must be reread first."""
-        if self._is_poll_due():
+    async def find_entry(self, *keys: Hashable) -> CacheEntry | None:
+        """Return the current entry of one of `keys`. It awaits a running load, and starts none."""
+        key = next(filter(self._is_cached_or_loading, keys), None)
+        if key is None:
             return None
-        entries = (self._entries.get((self._generation, key)) for key in keys)
-        return next(filter(None, entries), None)
+        try:
+            await self.get_revisions()
+        except SQLAlchemyError:
+            # `get_entry` raises it again, within reach of the exception handlers.
+            return None
+        versioned_key = (self._generation, key)
+        await self._entry_loads.wait_until_done(versioned_key)
+        return self._entries.get(versioned_key)
 
     async def get_entry(
         self, key: Hashable, load_body: Callable[[], Coroutine[None, None, bytes]]
@@ -101,15 +125,16 @@ class ResponseCache:
 
         async def load_entry() -> CacheEntry:
             async with self._load_semaphore:
-                entry = await asyncio.to_thread(CacheEntry.from_body, await load_body())
+                entry = await create_entry(await load_body())
             if entry.get_size() <= self._entries.maxsize:
                 self._entries[versioned_key] = entry
             return entry
 
         return await self._entry_loads.run_once(versioned_key, load_entry)
 
-    def _is_poll_due(self) -> bool:
-        return time.monotonic() - self._polled_at >= self._poll_interval_seconds
+    def _is_cached_or_loading(self, key: Hashable) -> bool:
+        versioned_key = (self._generation, key)
+        return versioned_key in self._entries or self._entry_loads.is_running(versioned_key)
 
     async def _poll_revisions(self) -> None:
         started_at = time.monotonic()

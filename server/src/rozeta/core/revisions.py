@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from datetime import UTC, datetime
 
-from sqlalchemy import BigInteger, event, select
+from sqlalchemy import BigInteger, bindparam, event, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, ORMExecuteState, Session, SessionTransaction, mapped_column
 
@@ -25,14 +25,17 @@ class ContentRevision(Base):
     updated_at: Mapped[datetime]
 
 
+# Built once, because every list runs it.
+UPDATED_AT_QUERY = select(ContentRevision.updated_at).filter_by(resource=bindparam("resource"))
+
+
 def read_revisions(session: Session) -> Revisions:
     return {row.resource: row.revision for row in session.scalars(select(ContentRevision))}
 
 
 def get_updated_at(session: Session, resource: PublicResource) -> datetime:
     """Return the time of the last write to `resource`, which is a list's `updatedAt`."""
-    row = session.get(ContentRevision, resource)
-    return row.updated_at if row else NEVER_UPDATED
+    return session.scalar(UPDATED_AT_QUERY, {"resource": resource}) or NEVER_UPDATED
 
 
 def mark_changed(session: Session, resources: Iterable[PublicResource | None]) -> None:

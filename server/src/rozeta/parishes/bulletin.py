@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import asdict, dataclass
 from datetime import date, timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from rozeta.core.clock import get_weekday
@@ -20,6 +20,13 @@ from rozeta.parishes.service import lock_parish
 INTENTION_RETENTION = timedelta(days=14)
 MAX_INTENTION_COUNT = 2000
 MAX_ANNOUNCEMENT_COUNT = 6
+# The most frequent cache miss, so it is built once and loads plain columns.
+INTENTION_QUERY = (
+    select(Intention.id, Intention.date, Intention.time, Intention.text)
+    .where(Intention.parish_id == bindparam("parish_id"), Intention.date >= bindparam("start_date"))
+    .order_by(Intention.date, Intention.time, Intention.id)
+    .limit(MAX_INTENTION_COUNT)
+)
 
 
 @dataclass(frozen=True)
@@ -29,25 +36,19 @@ class IntentionInput:
     text: str
 
 
-def convert_intention(record: Intention) -> schemas.Intention:
-    return schemas.Intention(
-        id=record.id,
-        parish_id=record.parish_id,
-        date_time=get_start_instant(record.date, record.time),
-        date=record.date,
-        time=record.time,
-        text=record.text,
-    )
-
-
 def list_intentions(session: Session, *, parish_id: int, today: date) -> list[schemas.Intention]:
-    query = (
-        select(Intention)
-        .where(Intention.parish_id == parish_id, Intention.date >= today - INTENTION_RETENTION)
-        .order_by(Intention.date, Intention.time, Intention.id)
-        .limit(MAX_INTENTION_COUNT)
-    )
-    return [convert_intention(record) for record in session.scalars(query)]
+    parameters = {"parish_id": parish_id, "start_date": today - INTENTION_RETENTION}
+    return [
+        schemas.Intention(
+            id=intention_id,
+            parish_id=parish_id,
+            date_time=get_start_instant(day, time),
+            date=day,
+            time=time,
+            text=text,
+        )
+        for intention_id, day, time, text in session.execute(INTENTION_QUERY, parameters)
+    ]
 
 
 def replace_intentions(

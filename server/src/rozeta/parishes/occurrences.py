@@ -2,12 +2,11 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Iterator
-from dataclasses import fields
 from datetime import date
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, and_, select, true
-from sqlalchemy.orm import Bundle, Session
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, select, true
+from sqlalchemy.orm import Session
 
 from rozeta.liturgical_calendar.service import list_calendar_days
 from rozeta.liturgical_calendar.types import CalendarDay
@@ -42,18 +41,19 @@ WeekdayTimes = dict[Recurrence, list[TimeRow]]
 TimesByParish = dict[int, list[TimeRow]]
 
 
-def bundle_time_columns(model: type[ServiceTime]) -> Bundle[TimeRow]:
+def list_time_columns(model: type[ServiceTime]) -> list[SQLColumnExpression[Any]]:
+    """Return the columns of a `TimeRow`."""
     is_streamed = and_(model.is_streamed, Parish.stream_url.is_not(None)).label("is_streamed")
-    columns = (model.time, model.end_time, model.kind, model.note)
-    return Bundle("time_row", Parish.id, Church.name, *columns, is_streamed)
+    return [Parish.id, Church.name, model.time, model.end_time, model.kind, model.note, is_streamed]
 
 
 def load_weekly_times(
     session: Session, parish_filter: ColumnElement[bool], weekdays: Collection[int]
 ) -> dict[int, WeekdayTimes]:
-    recurrence_columns = (getattr(MassTime, field.name) for field in fields(Recurrence))
+    time_columns = list_time_columns(MassTime)
+    recurrence_columns = (getattr(MassTime, name) for name in Recurrence._fields)
     query = (
-        select(MassTime.weekday, bundle_time_columns(MassTime), *recurrence_columns)
+        select(MassTime.weekday, *time_columns, *recurrence_columns)
         .join_from(MassTime, Parish)
         .outerjoin(MassTime.church)
         .where(parish_filter, MassTime.weekday.in_(weekdays))
@@ -62,8 +62,9 @@ def load_weekly_times(
         .execution_options(yield_per=ROW_BATCH_SIZE)
     )
     times: dict[int, WeekdayTimes] = defaultdict(lambda: defaultdict(list))
-    for weekday, time_values, *recurrence_values in session.execute(query):
-        times[weekday][Recurrence(*recurrence_values)].append(TimeRow(*time_values))
+    for weekday, *values in session.execute(query):
+        recurrence = Recurrence._make(values[len(time_columns) :])
+        times[weekday][recurrence].append(TimeRow._make(values[: len(time_columns)]))
     return times
 
 
@@ -71,7 +72,7 @@ def load_overrides(
     session: Session, parish_filter: ColumnElement[bool], start_date: date, end_date: date
 ) -> dict[date, TimesByParish]:
     query = (
-        select(DayOverride.date, OverrideTime.id, bundle_time_columns(OverrideTime))
+        select(DayOverride.date, OverrideTime.id, *list_time_columns(OverrideTime))
         .join_from(DayOverride, Parish)
         .outerjoin(DayOverride.times)
         .outerjoin(OverrideTime.church)
@@ -79,7 +80,7 @@ def load_overrides(
         .order_by(OverrideTime.id)
     )
     overrides: dict[date, TimesByParish] = defaultdict(dict)
-    for override_date, time_id, time_values in session.execute(query):
+    for override_date, time_id, *time_values in session.execute(query):
         row = TimeRow(*time_values)
         parish_times = overrides[override_date].setdefault(row.parish_id, [])
         if time_id is not None:

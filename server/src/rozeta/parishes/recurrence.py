@@ -1,9 +1,10 @@
 """Pure rules that decide which weekly times apply on a date."""
 
 from calendar import monthrange
-from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from enum import Enum, auto
+from functools import lru_cache
+from typing import NamedTuple
 
 from rozeta.core.clock import WARSAW, get_weekday
 from rozeta.liturgical_calendar.anchors import compute_anchors
@@ -21,8 +22,7 @@ class DayPolicy(Enum):
     OVERRIDE_ONLY = auto()
 
 
-@dataclass(frozen=True, slots=True)
-class Recurrence:
+class Recurrence(NamedTuple):
     """The columns of `MassTime` that limit a weekly time to some dates."""
 
     week_of_month: int | None = None
@@ -33,6 +33,7 @@ class Recurrence:
     excluded_period: Period | None = None
 
 
+@lru_cache(maxsize=1024)
 def get_start_instant(day: date, time_of_day: str) -> datetime:
     """Convert the Warsaw wall-clock `time_of_day`, which may be "24:00", to UTC."""
     hours, minutes = map(int, time_of_day.split(":"))

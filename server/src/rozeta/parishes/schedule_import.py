@@ -1,7 +1,6 @@
 """Applies an imported schedule cell to a parish whose churches, times and cells are loaded."""
 
 import hashlib
-from dataclasses import asdict
 
 from rozeta.core.errors import ConflictError
 from rozeta.core.text import fold_text
@@ -79,7 +78,7 @@ def build_mass_time(parish: Parish, column: ScheduleColumn, value: WeeklyTime) -
         note=value.note,
         is_streamed=value.is_streamed,
         source_column=column,
-        **asdict(value.recurrence),
+        **value.recurrence._asdict(),
     )
 
 

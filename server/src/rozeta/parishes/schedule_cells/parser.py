@@ -103,7 +103,8 @@ def iterate_weekly_times(value: QualifiedTime, column: ScheduleColumn) -> Iterat
         raise ScheduleCellError(f"{value.time} is left without a weekday.")
     if max(len(qualifiers.church_name or ""), len(qualifiers.note or "")) > MAX_NAME_LENGTH:
         raise ScheduleCellError(f"A church name or note exceeds {MAX_NAME_LENGTH} characters.")
-    recurrence = replace(qualifiers.season or Recurrence(), week_of_month=qualifiers.week_of_month)
+    season = qualifiers.season or Recurrence()
+    recurrence = season._replace(week_of_month=qualifiers.week_of_month)
     is_sunday_liturgy = column is ScheduleColumn.SUNDAY and qualifiers.weekdays != WORKDAYS
     for weekday in sorted(qualifiers.weekdays):
         is_vigil = is_sunday_liturgy and weekday != SUNDAY
