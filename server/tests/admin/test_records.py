@@ -159,6 +159,16 @@ def test_search_ignores_case_and_diacritics(admin):
     assert ("Łaszczów" in text, "Narol" in text) == (True, False)
 
 
+def test_search_matches_words_in_a_record_and_its_parent(admin):
+    MassTimeFactory(parish__town="Łaszczów", time="06:15", note="Roraty")
+    MassTimeFactory(parish__town="Łaszczów", time="18:45")
+    MassTimeFactory(parish__town="Narol", time="06:45", note="Roraty")
+
+    text = extract_text(admin.get("/admin/mass-times/list?q=roraty+laszczow"))
+
+    assert ("06:15" in text, "18:45" in text, "06:45" in text) == (True, False, False)
+
+
 def test_filter_limits_the_list(admin):
     ArticleFactory(title="Roboczy", is_draft=True)
     ArticleFactory(title="Gotowy")

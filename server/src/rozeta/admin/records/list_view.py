@@ -38,7 +38,7 @@ class Command:
 
 
 class ListView(RestrictedView, BaseModelView, Generic[ModelT]):
-    """A read-only list. Rows load `parents` and `children`, and a search joins `parents`."""
+    """A read-only list. Rows load `parents` and `children`. A search can cover `parents`."""
 
     model: type[ModelT]
     columns: Sequence[Column] = ()
@@ -81,7 +81,7 @@ class ListView(RestrictedView, BaseModelView, Generic[ModelT]):
         return f"{self.menu_label}: {self.get_record_label(session, record)}"
 
     def build_search_clause(self, session: Session, term: str) -> Clause:
-        return build_search_clause(self.search_columns, term)
+        return build_search_clause(self.search_columns, term, parents=self.parents)
 
     def summarize_list(self, session: Session, query: Select[ModelT]) -> str:
         """Return a line about all the matching rows, such as their sum."""
@@ -89,11 +89,7 @@ class ListView(RestrictedView, BaseModelView, Generic[ModelT]):
 
     def build_query(self, session: Session, clauses: list[Clause], term: str) -> Select[ModelT]:
         query = select(self.model).where(*self.base_clauses, *clauses)
-        if not term:
-            return query
-        for parent in self.parents:
-            query = query.outerjoin(parent)
-        return query.where(self.build_search_clause(session, term))
+        return query.where(self.build_search_clause(session, term)) if term else query
 
     def build_order(self, request: Request) -> list[Expression]:
         name, _, direction = request.query_params.get("sort", "").rpartition("__")
@@ -177,10 +173,13 @@ class ListView(RestrictedView, BaseModelView, Generic[ModelT]):
         include_relationships: bool = True,
         include_select2: bool = False,
     ) -> dict[str, Any]:
+        return await self.serialize_record(request, obj)
+
+    async def serialize_record(self, request: Request, record: ModelT) -> dict[str, Any]:
         return {
-            self.primary_key.name: self.get_record_id(obj),
-            "cells": [await column.build_cell(request, obj) for column in self.columns],
-            "commands": [command for command in self.commands if command.is_available(obj)],
+            self.primary_key.name: self.get_record_id(record),
+            "cells": [await column.build_cell(request, record) for column in self.columns],
+            "commands": [command for command in self.commands if command.is_available(record)],
         }
 
     async def get_all_actions(self, request: Request) -> list[dict[str, Any]]:

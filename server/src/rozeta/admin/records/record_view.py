@@ -173,20 +173,14 @@ class RecordView(ListView[ModelT]):
         get_label = self.get_creation_label if is_new else self.get_record_label
         return truncate_text(await run_in_transaction(request, get_label, obj))
 
-    async def serialize(
-        self,
-        obj: ModelT,
-        request: Request,
-        include_relationships: bool = True,
-        include_select2: bool = False,
-    ) -> Values:
+    async def serialize_record(self, request: Request, record: ModelT) -> Values:
         if request.state.action == RequestAction.LIST:
-            return await super().serialize(obj, request)
-        values = self.read_values(obj)
+            return await super().serialize_record(request, record)
+        values = self.read_values(record)
         # After an error, the form keeps the version with which it was first opened.
         form = await request.form()
         request.state.version = form.get(forms.VERSION_KEY, forms.compute_version(values))
-        request.state.record_label = await self.repr(obj, request)
+        request.state.record_label = await self.repr(record, request)
         return await serialize_values(request, self.list_form_fields(is_new=False), values)
 
     def get_fields_list(
