@@ -1,4 +1,6 @@
 import io
+import os
+import time
 
 import pytest
 from PIL import ExifTags, Image
@@ -52,6 +54,12 @@ def test_refused_form_leaves_no_file(admin, storage):
     assert list_public_files(storage) == []
 
 
+def test_error_summary_names_the_file_to_choose_again(admin):
+    response = upload_article_photo(admin, create_image(), title="x" * 201)
+
+    assert "Zdjęcie główne: Wybrany plik nie został zapisany." in extract_text(response)
+
+
 def test_deleting_an_article_deletes_its_embedded_image(admin, storage):
     url = admin.press_button("/admin/article-images", {"file": create_image()}).json()["url"]
     article = ArticleFactory(body=f'<img src="{url}">')
@@ -59,6 +67,31 @@ def test_deleting_an_article_deletes_its_embedded_image(admin, storage):
     admin.submit_form(f"/admin/articles/delete?pk={article.id}")
 
     assert list_public_files(storage) == []
+
+
+def upload_embedded_image(admin, storage, *, age_days=0):
+    url = admin.press_button("/admin/article-images", {"file": create_image()}).json()["url"]
+    timestamp = time.time() - age_days * 86_400
+    os.utime(storage.pending.get_path(url), (timestamp, timestamp))
+    return url
+
+
+@pytest.mark.parametrize(("age_days", "expected_status"), [(29, 200), (31, 404)])
+def test_abandoned_image_is_deleted_after_30_days(admin, storage, age_days, expected_status):
+    url = upload_embedded_image(admin, storage, age_days=age_days)
+
+    upload_embedded_image(admin, storage)
+
+    assert admin.get(url).status_code == expected_status
+
+
+def test_old_image_stays_while_an_article_embeds_it(admin, storage):
+    url = upload_embedded_image(admin, storage, age_days=31)
+    ArticleFactory(body=f'<img src="{url}">')
+
+    upload_embedded_image(admin, storage)
+
+    assert admin.get(url).status_code == 200
 
 
 def test_removing_one_parish_photo_keeps_the_other(admin, storage):

@@ -36,6 +36,8 @@ class MediaStorage:
     def __init__(self, media_directory: Path) -> None:
         self.public = FileStore(media_directory / "public")
         self.private = FileStore(media_directory / "private")
+        # An empty marker for each public file that was uploaded before its form was saved.
+        self.pending = FileStore(media_directory / "pending")
 
 
 class PublicMediaFiles(StaticFiles):

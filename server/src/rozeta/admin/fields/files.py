@@ -53,6 +53,8 @@ class FileField(Field):
     kind: FileKind = field(kw_only=True)
     max_count: int = 1
     form_template: str = "fields/file.html"
+    # A page cannot prefill a file input, so a refused form loses its files.
+    lost_upload_message = "Wybrany plik nie został zapisany. Wybierz plik ponownie."
 
     def list_file_names(self, value: str | list[str] | None) -> list[str]:
         return [value] if isinstance(value, str) else value or []

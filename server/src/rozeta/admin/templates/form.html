@@ -16,6 +16,9 @@
     {% for field in fields if field.name in errors %}
     <li><a href="#{{ field.id }}">{{ field.label }}</a>: {{ errors[field.name] }}</li>
     {% endfor %}
+    {% for field in fields if field.name not in errors and obj.get(field.name).uploads %}
+    <li><a href="#{{ field.id }}">{{ field.label }}</a>: {{ field.lost_upload_message }}</li>
+    {% endfor %}
   </ul>
 </div>
 {% endif %}

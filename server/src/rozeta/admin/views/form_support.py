@@ -1,6 +1,5 @@
 """Requests that the forms' scripts make."""
 
-from starlette.concurrency import run_in_threadpool
 from starlette.requests import Request
 from starlette.responses import JSONResponse, Response
 from starlette_admin.routing import route
@@ -9,10 +8,10 @@ from rozeta.admin.access import EDITORS, STAFF, require_role
 from rozeta.admin.fields.files import read_uploads
 from rozeta.admin.lookups import LOOKUPS
 from rozeta.admin.page_view import PageView
+from rozeta.admin.records.stored_files import save_pending_image
 from rozeta.admin.transactions import run_in_transaction
 from rozeta.core.dependencies import get_context
 from rozeta.core.errors import InvalidInputError, NotFoundError
-from rozeta.core.images import save_image
 from rozeta.core.storage import get_media_url
 
 
@@ -39,7 +38,9 @@ class FormSupportRoutes(PageView):
         content = next(iter(await read_uploads(await request.form(), "file")), b"")
         storage = get_context(request).storage
         try:
-            file_name = await run_in_threadpool(save_image, storage, content=content)
+            file_name = await run_in_transaction(
+                request, save_pending_image, storage, content=content
+            )
         except InvalidInputError as error:
             return JSONResponse({"message": error.polish}, error.status_code)
         return JSONResponse({"url": get_media_url(file_name)})

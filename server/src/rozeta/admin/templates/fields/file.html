@@ -36,4 +36,4 @@
   {{ field.kind.format_label }}, do {{ field.kind.max_bytes // 2**20 }} MB.
   {% if file_names and field.max_count == 1 %}Nowy plik zastąpi obecny.{% endif %}
 </p>
-{% if errors and data.uploads and not error %}<p class="field-error">Wybierz plik ponownie.</p>{% endif %}
+{% if errors and data.uploads and not error %}<p class="field-error">{{ field.lost_upload_message }}</p>{% endif %}
