@@ -1,12 +1,15 @@
 """Fault switches. `PUT /dev/switches` replaces all of them, so an empty object resets them."""
 
 import asyncio
+from contextlib import ExitStack
 
+import time_machine
 from fastapi import FastAPI
 from pydantic import Field
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from rozeta.core.clock import get_now
 from rozeta.core.error_handlers import create_error_response
 from rozeta.core.schemas import Schema
 
@@ -17,6 +20,7 @@ class Switches(Schema):
     delay_seconds: float = Field(default=0, ge=0, le=60)
     unauthorized: bool = False
     server_error: bool = False
+    frozen_clock: bool = False
 
 
 class SwitchMiddleware:
@@ -38,8 +42,12 @@ class SwitchMiddleware:
 def add_switches(app: FastAPI) -> None:
     app.state.switches = Switches()
     app.add_middleware(SwitchMiddleware)
+    clock_patch = ExitStack()
 
     @app.put(SWITCHES_PATH, include_in_schema=False)
     async def set_switches(switches: Switches) -> Switches:
         app.state.switches = switches
+        clock_patch.close()
+        if switches.frozen_clock:
+            clock_patch.enter_context(time_machine.travel(get_now().timestamp(), tick=False))
         return switches

@@ -20,7 +20,10 @@ async function visitTabs(page) {
   return statuses;
 }
 
-test('a relaunch with nothing changed gets only 304 responses', async ({ page }) => {
+test('a relaunch with nothing changed gets only 304 responses', async ({ page, setSwitches }) => {
+  // A stream that starts changes /parishes, and midnight changes the requested dates.
+  await setSwitches({ frozenClock: true });
+  await page.clock.install({ time: new Date().setUTCHours(10, 0, 0, 0) });
   await visitTabs(page);
 
   const statuses = await visitTabs(page);
