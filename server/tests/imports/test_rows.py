@@ -1,20 +1,21 @@
 import io
 from datetime import date
 from decimal import Decimal
+from typing import Annotated
 
 import openpyxl
 import pytest
-from pydantic import BaseModel, Field
+from pydantic import BaseModel, BeforeValidator, Field
 
 from rozeta.core.errors import InvalidInputError
-from rozeta.imports.cells import DateCell, DecimalCell, parse_date
+from rozeta.imports.cells import DateCell, parse_date, parse_decimal
 from rozeta.imports.report import ImportReport
 from rozeta.imports.rows import parse_rows
 
 
 class SampleRow(BaseModel):
     town: str = Field(title="Miejscowość")
-    latitude: DecimalCell = Field(title="Szerokość")
+    latitude: Annotated[Decimal, BeforeValidator(parse_decimal)] = Field(title="Szerokość")
     founded: DateCell | None = Field(None, title="Data erygowania")
 
 

@@ -91,5 +91,4 @@ def create_choice_validator(labels: Mapping[ChoiceT, str]) -> BeforeValidator:
 
 
 DateCell = Annotated[date, BeforeValidator(parse_date)]
-DecimalCell = Annotated[Decimal, BeforeValidator(parse_decimal)]
 IntegerCell = Annotated[int, BeforeValidator(parse_integer)]
