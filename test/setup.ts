@@ -5,11 +5,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { act } from 'react';
-import { Dimensions } from 'react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { apiMock } from './apiMock';
 import { resetStores } from './mocks/zustand';
+import { setWindow } from './window';
 
 jest.mock('zustand', () => jest.requireActual('./mocks/zustand'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -38,9 +38,6 @@ jest.mock('expo-localization', () => ({ useLocales: jest.fn(() => [{ languageCod
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 10_000 });
 
-const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
-Dimensions.set({ window: phone, screen: phone });
-
 notifyManager.setNotifyFunction((notify) =>
   globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
 );
@@ -53,6 +50,7 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(async () => {
+  setWindow();
   resetStores();
   await AsyncStorage.clear();
   apiMock.reset();

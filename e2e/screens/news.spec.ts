@@ -61,7 +61,7 @@ captureQueryStates('events', '/events');
 captureWithResponse('events-empty', '/events', EMPTY_LIST);
 capturePath('events-calendar', '/events', async (page) => {
   await page.getByRole('radio', { name: 'Kalendarz' }).click();
-  await page.getByRole('button', { name: 'Następny miesiąc' }).click();
+  await page.getByRole('button', { name: /Następny (miesiąc|tydzień)/ }).click();
   await page
     .getByRole('radio', { name: /\d wydarze/ })
     .first()

@@ -8,6 +8,7 @@ const SETTLE_DELAY_MS = 400;
 const MAX_FULL_HEIGHT = 2600;
 const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 640 }, insets: { top: 20, bottom: 0 } };
+const COMMON_ANDROID_VIEWPORT = { width: 360, height: 780 };
 // The theme and the size change live, so one page load serves all four.
 const VARIANTS = [
   { suffix: 'light', phone: REGULAR_PHONE, colorScheme: 'light' },
@@ -84,8 +85,12 @@ export function captureScreen(name, openScreen) {
       if (phone === REGULAR_PHONE)
         expect.soft(await findSeriousViolations(page), suffix).toEqual([]);
       if (hasFullVersion) await saveFullScreenshot(page, `${name}.${suffix}`);
-      expect.soft(await page.evaluate(findLayoutFaults), suffix).toEqual([]);
+      expect.soft(await findLayoutFaults(page, textScale), suffix).toEqual([]);
     }
+
+    await page.setViewportSize(COMMON_ANDROID_VIEWPORT);
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    expect.soft(await findLayoutFaults(page, textScale), 'width 360').toEqual([]);
   });
 }
 

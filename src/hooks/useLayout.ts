@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { useSettingsStore } from '@/services/settings/settingsStore';
+import { LARGE_TEXT_SCALE, sizes, spacing } from '@/theme';
 
 interface Layout {
   width: number;
@@ -10,16 +11,22 @@ interface Layout {
   isLargeText: boolean;
   /** Large text or a narrow phone: grids lose columns, and paired controls stack. */
   isCompact: boolean;
+  /** Seven days do not fit one row: weeks take two rows, and month grids give way. */
+  isWeekWrapped: boolean;
+  /** Few lines fit the screen, so a drawing above the text gives way. */
+  isShort: boolean;
 }
 
 export function useLayout(): Layout {
   const dimensions = useWindowDimensions();
   const fontScale = dimensions.fontScale * useSettingsStore((settings) => settings.textScale);
-  const isLargeText = fontScale > 1.3;
+  const isLargeText = fontScale > LARGE_TEXT_SCALE;
   return {
     width: dimensions.width,
     fontScale,
     isLargeText,
     isCompact: isLargeText || dimensions.width / fontScale < 375,
+    isWeekWrapped: isLargeText || dimensions.width < sizes.weekRow + 2 * spacing.sm,
+    isShort: dimensions.height / fontScale < 420,
   };
 }

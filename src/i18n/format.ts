@@ -18,7 +18,7 @@ const DATE_FORMATS = {
   weekdayDayMonth: 'dddd, D MMMM',
 };
 
-type DateFormat = keyof typeof DATE_FORMATS;
+export type DateFormat = keyof typeof DATE_FORMATS;
 
 export function formatDate(date: string, format: DateFormat): string {
   return dayjs.utc(date).locale(i18n.language).format(DATE_FORMATS[format]);

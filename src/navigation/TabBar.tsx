@@ -51,6 +51,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role={TAB_ROLE}
             aria-label={t(labelKey)}
             aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={t(labelKey)}
             onPress={handlePress}
             style={[styles.tab, !isCompact && styles.equalTab]}
           >

@@ -25,6 +25,7 @@ export const sizes = {
   thumbnail: 96,
   badge: 28,
   checkbox: 28,
+  weekRow: 7 * 48,
 };
 
 export const shadows = {

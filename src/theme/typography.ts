@@ -47,3 +47,29 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+const HEADING_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+  timer: 1.3,
+  display: 1.25,
+  heroTitle: 1.3,
+  headline: 1.4,
+  title: 1.7,
+  cardTitle: 1.7,
+};
+
+/** As in both platforms' type ramps, a heading stops growing until body text reaches its size. */
+export function getVariantScale(variant: TextVariant, scale: number): number {
+  const bodySizeScale = (scale * typography.body.fontSize) / typography[variant].fontSize;
+  return Math.min(scale, Math.max(HEADING_SCALE_LIMITS[variant] ?? scale, bodySizeScale));
+}
+
+export const LARGE_TEXT_SCALE = 1.3;
+const LARGE_TEXT_LINE_HEIGHT_EM = 1.36;
+
+/** Returns the unscaled line height. The short lines of large text need less leading. */
+export function getLineHeight(variant: TextVariant, scale: number): number {
+  const { fontSize, lineHeight } = typography[variant];
+  return scale > LARGE_TEXT_SCALE
+    ? Math.min(lineHeight, fontSize * LARGE_TEXT_LINE_HEIGHT_EM)
+    : lineHeight;
+}

@@ -58,7 +58,7 @@ export function LabeledButton({
         variant={size === 'pill' ? 'label' : 'button'}
         color={color}
         align="center"
-        maxScale={1.7}
+        maxScale={1.75}
         style={styles.label}
       >
         {label}

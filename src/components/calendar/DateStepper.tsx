@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useToday } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
 import { formatDate } from '@/i18n/format';
-import { addDays, MAX_DATE, MIN_DATE } from '@/utils/dates';
+import { addDays } from '@/utils/dates';
 import { capitalizeText } from '@/utils/text';
 
-import { IconButton } from '../buttons/IconButton';
 import { AppText } from '../text/AppText';
+import { PeriodHeader } from './PeriodHeader';
 
 interface DateStepperProps {
   date: string;
@@ -27,42 +28,35 @@ export function DateStepper({
   onChange,
 }: DateStepperProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const year = date.slice(0, 4);
   const yearSuffix = useToday().startsWith(year) ? '' : ` ${year}`;
-  const previousDate = addDays(date, -stepDayCount);
-  const nextDate = addDays(date, stepDayCount);
+
+  const captionText = caption ? (
+    <AppText variant="caption" color="textSecondary" align="center">
+      {caption}
+    </AppText>
+  ) : null;
 
   return (
-    <View style={styles.row}>
-      <IconButton
-        variant="plain"
-        icon="caret-left"
-        label={previousLabel ?? t('liturgy.readings.previousDay')}
-        disabled={previousDate < MIN_DATE}
-        onPress={() => onChange(previousDate)}
-      />
-      <View aria-live="polite" style={styles.text}>
-        <AppText variant="cardTitle" align="center" maxScale={1.4}>
+    <View>
+      <PeriodHeader
+        previous={{
+          label: previousLabel ?? t('liturgy.readings.previousDay'),
+          date: addDays(date, -stepDayCount),
+        }}
+        next={{
+          label: nextLabel ?? t('liturgy.readings.nextDay'),
+          date: addDays(date, stepDayCount),
+        }}
+        onChange={onChange}
+      >
+        <AppText variant="cardTitle" align="center" maxScale={1.56}>
           {capitalizeText(formatDate(date, 'weekdayDayMonth')) + yearSuffix}
         </AppText>
-        {caption ? (
-          <AppText variant="caption" color="textSecondary" align="center" maxScale={1.4}>
-            {caption}
-          </AppText>
-        ) : null}
-      </View>
-      <IconButton
-        variant="plain"
-        icon="caret-right"
-        label={nextLabel ?? t('liturgy.readings.nextDay')}
-        disabled={nextDate > MAX_DATE}
-        onPress={() => onChange(nextDate)}
-      />
+        {!isLargeText && captionText}
+      </PeriodHeader>
+      {isLargeText && captionText}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1 },
-});

@@ -21,7 +21,7 @@ export function DatedHeading({ date, title, children }: DatedHeadingProps) {
     <View style={styles.heading}>
       {!isLargeText && <DateBadge date={date} />}
       <View style={styles.lines}>
-        <AppText role="heading" variant="cardTitle" maxScale={1.45}>
+        <AppText role="heading" variant="cardTitle">
           {title}
         </AppText>
         {children}

@@ -1,33 +1,15 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useToday } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
 import { formatDate } from '@/i18n/format';
-import { spacing, type ColorName } from '@/theme';
-import {
-  addDays,
-  getMonthEnd,
-  getMonthStart,
-  getWeekday,
-  getWeekStart,
-  listDates,
-} from '@/utils/dates';
+import { sizes, spacing } from '@/theme';
+import { addDays, getMonthEnd, getMonthStart, getWeekStart, listDates } from '@/utils/dates';
 
-import { AppPressable } from '../buttons/AppPressable';
 import { SurfaceCard } from '../layout/SurfaceCard';
-import { ArchFrame } from '../motif/ArchFrame';
 import { AppText } from '../text/AppText';
+import { DayCell, getDayColor, type DaySelectionProps } from './DayCell';
 import { MonthHeader, type MonthHeaderProps } from './MonthHeader';
-
-interface DayProps {
-  selectedDate: string | undefined;
-  onSelectDate: (date: string) => void;
-  minDate?: string;
-  /** Draws under the day's number, in a 12-point slot. */
-  renderMarker?: (date: string, isSelected: boolean) => ReactNode;
-  /** Says in words what the marker shows. */
-  describeDate?: (date: string) => string | undefined;
-}
+import { WeekPicker } from './WeekPicker';
 
 function listWeeks(month: string): string[][] {
   const weeks: string[][] = [];
@@ -41,51 +23,27 @@ function listWeeks(month: string): string[][] {
   return weeks;
 }
 
-function getDayColor(date: string, weekdayColor: ColorName): ColorName {
-  return getWeekday(date) === 0 ? 'textRubric' : weekdayColor;
-}
-
-function DayCell({
-  date,
-  isToday,
-  selectedDate,
-  onSelectDate,
-  minDate = date,
-  renderMarker,
-  describeDate,
-}: DayProps & { date: string; isToday: boolean }) {
-  const isSelected = date === selectedDate;
-  const label = [formatDate(date, 'weekdayDayMonth'), describeDate?.(date)]
-    .filter(Boolean)
-    .join(', ');
-  const unselectedFill = isToday ? 'accentContainer' : undefined;
-
-  return (
-    <AppPressable
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      disabled={date < minDate}
-      onPress={() => onSelectDate(date)}
-      style={styles.cell}
-    >
-      <ArchFrame width={46} fill={isSelected ? 'primary' : unselectedFill}>
-        <AppText
-          variant="listLabel"
-          color={isSelected ? 'onPrimary' : getDayColor(date, 'textPrimary')}
-          maxScale={1.3}
-        >
-          {formatDate(date, 'day')}
-        </AppText>
-        {renderMarker && <View style={styles.marker}>{renderMarker(date, isSelected)}</View>}
-      </ArchFrame>
-    </AppPressable>
-  );
-}
-
-export function MonthGrid({ month, onMonthChange, ...dayProps }: MonthHeaderProps & DayProps) {
-  const today = useToday();
+/** Shows one week at a time where seven columns do not fit. */
+export function MonthGrid({
+  month,
+  onMonthChange,
+  ...selectionProps
+}: MonthHeaderProps & DaySelectionProps) {
+  const { isWeekWrapped } = useLayout();
   const monthPrefix = month.slice(0, 7);
+
+  if (isWeekWrapped) {
+    return (
+      <SurfaceCard style={styles.weekCard}>
+        <WeekPicker
+          week={month}
+          onWeekChange={onMonthChange}
+          minWeek={selectionProps.minDate}
+          {...selectionProps}
+        />
+      </SurfaceCard>
+    );
+  }
 
   return (
     <SurfaceCard style={styles.card}>
@@ -97,7 +55,6 @@ export function MonthGrid({ month, onMonthChange, ...dayProps }: MonthHeaderProp
             variant="caption"
             color={getDayColor(date, 'textSecondary')}
             align="center"
-            maxScale={1.3}
             style={styles.cell}
           >
             {formatDate(date, 'weekdayShort')}
@@ -108,7 +65,7 @@ export function MonthGrid({ month, onMonthChange, ...dayProps }: MonthHeaderProp
         <View key={week[0]} style={styles.week}>
           {week.map((date) =>
             date.startsWith(monthPrefix) ? (
-              <DayCell key={date} date={date} isToday={date === today} {...dayProps} />
+              <DayCell key={date} date={date} style={styles.cell} {...selectionProps} />
             ) : (
               <View key={date} style={styles.cell} />
             ),
@@ -120,9 +77,17 @@ export function MonthGrid({ month, onMonthChange, ...dayProps }: MonthHeaderProp
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  // On a 360-point phone the card extends into the screen padding.
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: sizes.weekRow + 2 * spacing.xs,
+    gap: 0,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  weekCard: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   week: { flexDirection: 'row' },
   weekdayNames: { marginTop: spacing.sm, marginBottom: spacing.xs },
-  cell: { flex: 1, alignItems: 'center' },
-  marker: { height: 12, marginTop: 3, justifyContent: 'center' },
+  cell: { flex: 1 },
 });

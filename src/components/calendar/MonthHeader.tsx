@@ -3,55 +3,37 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '@/i18n/format';
 import { spacing } from '@/theme';
-import { addMonths, getMonthStart, MAX_DATE, MIN_DATE } from '@/utils/dates';
+import { addMonths, getMonthStart } from '@/utils/dates';
 import { capitalizeText } from '@/utils/text';
 
-import { IconButton } from '../buttons/IconButton';
 import { AppText } from '../text/AppText';
+import { PeriodHeader } from './PeriodHeader';
 
 export interface MonthHeaderProps {
   /** Any date in the month. */
   month: string;
-  /** Receives the first day of the new month. */
+  /** Receives the first day of the new period. */
   onMonthChange: (month: string) => void;
 }
 
 export function MonthHeader({ month, onMonthChange }: MonthHeaderProps) {
   const { t } = useTranslation();
-  const previousMonth = addMonths(getMonthStart(month), -1);
-  const nextMonth = addMonths(getMonthStart(month), 1);
+  const firstDay = getMonthStart(month);
 
   return (
     <View style={styles.header}>
-      <IconButton
-        variant="muted"
-        icon="caret-left"
-        label={t('common.previousMonth')}
-        disabled={previousMonth < MIN_DATE}
-        onPress={() => onMonthChange(previousMonth)}
-      />
-      <AppText
-        role="heading"
-        aria-live="polite"
-        variant="title"
-        align="center"
-        maxScale={1.3}
-        style={styles.title}
+      <PeriodHeader
+        buttonVariant="muted"
+        previous={{ label: t('common.previousMonth'), date: addMonths(firstDay, -1) }}
+        next={{ label: t('common.nextMonth'), date: addMonths(firstDay, 1) }}
+        onChange={onMonthChange}
       >
-        {capitalizeText(formatDate(month, 'monthYear'))}
-      </AppText>
-      <IconButton
-        variant="muted"
-        icon="caret-right"
-        label={t('common.nextMonth')}
-        disabled={nextMonth > MAX_DATE}
-        onPress={() => onMonthChange(nextMonth)}
-      />
+        <AppText role="heading" variant="title" align="center" maxScale={1.34}>
+          {capitalizeText(formatDate(month, 'monthYear'))}
+        </AppText>
+      </PeriodHeader>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
-  title: { flex: 1 },
-});
+const styles = StyleSheet.create({ header: { paddingHorizontal: spacing.sm } });

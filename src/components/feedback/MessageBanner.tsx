@@ -36,7 +36,6 @@ export function MessageBanner({
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
   const { foreground, background } = TONES[tone];
-  const maxScale = trailing ? 1.5 : 1.7;
 
   return (
     <View
@@ -47,14 +46,10 @@ export function MessageBanner({
       <View style={[styles.row, trailing ? styles.rowWithTrailing : null]}>
         {!isLargeText && <Icon name={icon} color={foreground} isFilled={tone !== 'warning'} />}
         <View style={styles.text}>
-          <AppText variant="label" color={foreground} maxScale={maxScale}>
+          <AppText variant="label" color={foreground}>
             {title}
           </AppText>
-          {message ? (
-            <AppText variant="bodySmall" maxScale={maxScale}>
-              {message}
-            </AppText>
-          ) : null}
+          {message ? <AppText variant="bodySmall">{message}</AppText> : null}
         </View>
         {trailing}
       </View>

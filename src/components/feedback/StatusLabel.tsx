@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { radius, sizes, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from '../icons/Icon';
@@ -14,11 +15,12 @@ interface StatusLabelProps {
 
 export function StatusLabel({ label, tone, icon }: StatusLabelProps) {
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   const { foreground, background } = TONES[tone];
 
   return (
     <View style={[styles.pill, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={16} color={foreground} isFilled />}
+      {icon && !isLargeText && <Icon name={icon} size={16} color={foreground} isFilled />}
       <AppText variant="badge" color={foreground} style={styles.label}>
         {label}
       </AppText>

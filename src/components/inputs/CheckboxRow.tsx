@@ -16,9 +16,7 @@ export function CheckboxRow({ label, isChecked, onToggle }: CheckboxRowProps) {
     <AppPressable role="checkbox" aria-checked={isChecked} onPress={onToggle} style={rowStyles.row}>
       <SelectionMark shape="square" isSelected={isChecked} />
       <View style={rowStyles.text}>
-        <AppText maxScale={1.6} android_hyphenationFrequency="normal">
-          {label}
-        </AppText>
+        <AppText>{label}</AppText>
       </View>
     </AppPressable>
   );

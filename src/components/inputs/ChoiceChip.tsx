@@ -29,6 +29,7 @@ export function ChoiceChip({
   ...pressableProps
 }: ChoiceChipProps) {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const color = isSelected ? 'onPrimary' : 'textPrimary';
 
   return (
@@ -38,7 +39,7 @@ export function ChoiceChip({
       style={[styles.chip, isSelected && styles.selected]}
       {...pressableProps}
     >
-      {icon && <Icon name={icon} size={20} color={color} />}
+      {icon && <Icon name={icon} size={isLargeText ? 28 : 20} color={color} />}
       <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>

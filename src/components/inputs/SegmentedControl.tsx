@@ -6,6 +6,8 @@ import { createStyles, radius, sizes, spacing } from '@/theme';
 import { AppPressable } from '../buttons/AppPressable';
 import { AppText } from '../text/AppText';
 
+const MIN_ROW_WIDTH = 240;
+
 interface Choice<Value> {
   value: Value;
   label: string;
@@ -23,7 +25,9 @@ export interface ChoiceProps<Value> {
 /** Up to four short options. They wrap onto further lines when they do not fit. */
 export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
-  const hasTwoColumns = useLayout().isCompact && options.length === 4;
+  const { width, fontScale, isCompact } = useLayout();
+  const hasTwoColumns = isCompact && options.length === 4;
+  const isStacked = options.length > 2 && width / fontScale < MIN_ROW_WIDTH;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -35,7 +39,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, hasTwoColumns && styles.column, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasTwoColumns && styles.column,
+              isStacked && styles.stacked,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="label"
@@ -69,5 +78,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.md,
   },
   column: { minWidth: '50%' },
+  stacked: { minWidth: '100%' },
   selected: { backgroundColor: colors.primary },
 }));

@@ -49,7 +49,7 @@ export function ArchHero({
       <View style={styles.row}>
         <View style={styles.text}>
           {overline ? (
-            <AppText variant="overline" color="onBrandAccent" maxScale={1.7}>
+            <AppText variant="overline" color="onBrandAccent">
               {overline}
             </AppText>
           ) : null}
@@ -60,7 +60,6 @@ export function ArchHero({
             <AppText
               variant={overline ? 'bodySmall' : 'quote'}
               color={overline ? 'onBrandSecondary' : 'onBrandAccent'}
-              maxScale={1.6}
             >
               {subtitle}
             </AppText>

@@ -33,7 +33,7 @@ export function ScreenHeader({ title, titleColor, hasCloseButton, trailing }: Sc
       />
       <View style={styles.title}>
         {title ? (
-          <AppText role="heading" variant="title" color={titleColor} maxScale={1.3}>
+          <AppText role="heading" variant="title" color={titleColor} maxScale={1.34}>
             {title}
           </AppText>
         ) : null}

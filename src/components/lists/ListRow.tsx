@@ -9,9 +9,6 @@ import { ArchIcon } from '../motif/ArchIcon';
 import { AppText } from '../text/AppText';
 import { rowStyles } from './rowStyles';
 
-// The limit of `cardTitle`, so that a subtitle never outgrows its title.
-const MAX_SCALE = 1.7;
-
 export interface RowContentProps {
   title: string;
   titleVariant?: 'listLabel' | 'label' | 'cardTitle';
@@ -41,14 +38,9 @@ export function RowContent({
             {overline}
           </AppText>
         ) : null}
-        <AppText
-          variant={titleVariant}
-          maxScale={titleVariant === 'cardTitle' ? undefined : MAX_SCALE}
-        >
-          {title}
-        </AppText>
+        <AppText variant={titleVariant}>{title}</AppText>
         {subtitle ? (
-          <AppText variant="bodySmall" color="textSecondary" maxScale={MAX_SCALE}>
+          <AppText variant="bodySmall" color="textSecondary">
             {subtitle}
           </AppText>
         ) : null}

@@ -10,8 +10,6 @@ import { AppText } from '../text/AppText';
 import { StateArch } from './StateArch';
 
 const SHORT_SCREEN_HEIGHT = 740;
-// At font scale 1. Below it, the arch would push the action off the screen.
-const MIN_HEIGHT_WITH_ARCH = 420;
 
 export interface StateViewProps {
   title: string;
@@ -33,11 +31,11 @@ export function StateView({
   secondaryAction,
 }: StateViewProps) {
   const { height } = useWindowDimensions();
-  const { fontScale, isLargeText } = useLayout();
+  const { isLargeText, isShort } = useLayout();
 
   return (
     <View style={styles.state}>
-      {height / fontScale >= MIN_HEIGHT_WITH_ARCH && (
+      {!isShort && (
         <StateArch
           width={isLargeText || height < SHORT_SCREEN_HEIGHT ? 130 : 240}
           icon={icon}
@@ -49,7 +47,7 @@ export function StateView({
           {title}
         </AppText>
         {message ? (
-          <AppText color="textSecondary" align="center" maxScale={1.7}>
+          <AppText color="textSecondary" align="center">
             {message}
           </AppText>
         ) : null}

@@ -1,31 +1,17 @@
-import { createContext, use, type ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Children, createContext, use, type ReactNode } from 'react';
+import { Text, useWindowDimensions, type TextProps } from 'react-native';
 
 import { useSettingsStore } from '@/services/settings/settingsStore';
-import { typography, useTheme, type ColorName, type TextVariant } from '@/theme';
-import { insertNonBreakingSpaces } from '@/utils/text';
+import {
+  getLineHeight,
+  getVariantScale,
+  typography,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from '@/theme';
 
-// Like both platforms' own type ramps, large styles grow less than body text does.
-const MAX_SCALES: Partial<Record<TextVariant, number>> = {
-  timer: 1.3,
-  display: 1.25,
-  heroTitle: 1.3,
-  headline: 1.4,
-  title: 1.6,
-  cardTitle: 1.7,
-};
-
-const LONG_WORD = /[^ \n-]{13}/;
-// At this size "Przenajświętszej" still fits one line of a list row on the narrowest phone.
-const MAX_LONG_WORD_FONT_SIZE = 26;
-
-/** iOS does not hyphenate, so a heading with a long word stops growing before the word breaks. */
-function getMaxScale(variant: TextVariant, content: ReactNode): number | undefined {
-  const maxScale = MAX_SCALES[variant];
-  if (maxScale && typeof content === 'string' && LONG_WORD.test(content))
-    return Math.max(1, MAX_LONG_WORD_FONT_SIZE / typography[variant].fontSize);
-  return maxScale;
-}
+import { SOFT_HYPHEN, typesetText } from './typesetting';
 
 /** Multiplies the size of the `isReading` text inside it. */
 export const ReadingScaleContext = createContext(1);
@@ -36,7 +22,7 @@ export interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
   /** Scripture and prayers: also applies the user's reading size. */
   isReading?: boolean;
-  /** Caps scaling, for text inside a shape of fixed size. */
+  /** Caps scaling, for text in a bar or a shape of fixed size. */
   maxScale?: number;
 }
 
@@ -45,29 +31,44 @@ export function AppText({
   color = 'textPrimary',
   align,
   isReading = false,
-  maxScale: customMaxScale,
+  maxScale = Infinity,
   style,
   children,
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const { width: screenWidth, fontScale: systemScale } = useWindowDimensions();
   const contextScale = use(ReadingScaleContext);
-  const requestedScale = useSettingsStore(
+  const requestedAppScale = useSettingsStore(
     ({ textScale, readingScale }) => textScale * (isReading ? readingScale * contextScale : 1),
   );
-  const content = typeof children === 'string' ? insertNonBreakingSpaces(children) : children;
-  const maxScale = customMaxScale ?? getMaxScale(variant, content);
-  const scale = Math.min(requestedScale, maxScale ?? Infinity);
   const font = typography[variant];
+  const totalScale = Math.min(getVariantScale(variant, requestedAppScale * systemScale), maxScale);
+  // The platform multiplies the style's size by `systemScale`, up to `maxFontSizeMultiplier`.
+  const appScale = Math.min(getVariantScale(variant, requestedAppScale), maxScale);
+
+  const typesetChild = (child: ReactNode): ReactNode =>
+    typeof child === 'string'
+      ? typesetText(child, { variant, scale: totalScale, screenWidth })
+      : child;
+  const content = Array.isArray(children)
+    ? Children.map(children, typesetChild)
+    : typesetChild(children);
+  // A screen reader may pause at each soft hyphen.
+  const spokenText =
+    typeof content === 'string' && content.includes(SOFT_HYPHEN) ? String(children) : undefined;
 
   return (
     <Text
-      maxFontSizeMultiplier={maxScale === undefined ? undefined : maxScale / scale}
+      aria-label={spokenText}
+      maxFontSizeMultiplier={Math.max(1, totalScale / appScale)}
+      // By default Android ignores soft hyphens.
+      android_hyphenationFrequency={totalScale > 1 ? 'normal' : 'none'}
       style={[
         font,
         {
-          fontSize: font.fontSize * scale,
-          lineHeight: font.lineHeight * scale,
+          fontSize: font.fontSize * appScale,
+          lineHeight: getLineHeight(variant, totalScale) * appScale,
           color: colors[color],
           textAlign: align,
         },

@@ -10,12 +10,7 @@ export function Paragraphs({ text, ...textProps }: AppTextProps & { text: string
   return (
     <View style={styles.paragraphs}>
       {splitParagraphs(text).map((paragraph, index) => (
-        <AppText
-          key={index}
-          accessibilityLanguage="pl"
-          android_hyphenationFrequency="normal"
-          {...textProps}
-        >
+        <AppText key={index} accessibilityLanguage="pl" {...textProps}>
           {paragraph}
         </AppText>
       ))}

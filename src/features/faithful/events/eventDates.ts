@@ -1,4 +1,4 @@
-import { formatDate, formatDateRange, formatTime } from '@/i18n/format';
+import { formatDate, formatDateRange, formatTime, type DateFormat } from '@/i18n/format';
 import type { DiocesanEvent } from '@/services/api/generated';
 import { capitalizeText } from '@/utils/text';
 import { toWarsawTime } from '@/utils/warsawTime';
@@ -33,7 +33,7 @@ export function formatEventHours({ start, end }: Period): string {
 }
 
 /** Gives "Sobota, 10:00–15:00" for one day, and "22–25 lutego" for several. */
-export function formatEventPeriod(event: DatedEvent): string {
+export function formatEventPeriod(event: DatedEvent, dayFormat: DateFormat = 'weekday'): string {
   if (event.startDate !== event.endDate) return formatDateRange(event);
-  return `${capitalizeText(formatDate(event.startDate, 'weekday'))}, ${formatEventHours(event)}`;
+  return `${capitalizeText(formatDate(event.startDate, dayFormat))}, ${formatEventHours(event)}`;
 }

@@ -20,9 +20,7 @@ export function ObligationReminder({ obligation, onPress }: ObligationReminderPr
     <SurfaceCard isRaised onPress={onPress} style={styles.card}>
       {!isLargeText && <ArchIcon icon="alarm" width={36} tone={tone} />}
       <View style={styles.text}>
-        <AppText variant="label" maxScale={1.7}>
-          {obligation.title}
-        </AppText>
+        <AppText variant="label">{obligation.title}</AppText>
         <DueDateText obligation={obligation} />
       </View>
       <Icon name="caret-right" size={20} color="textSecondary" />

@@ -26,7 +26,7 @@ export function PanelHero({ name, hasGreeting }: { name?: string; hasGreeting: b
       <ScreenHeader title={t('clergy.panel.title')} titleColor="onBrand" />
       {hasGreeting ? (
         <View style={[styles.greeting, { paddingRight: visibleRoseWidth + spacing.xs }]}>
-          <AppText variant="quote" color="onBrandAccent" maxScale={1.5}>
+          <AppText variant="quote" color="onBrandAccent">
             {t('clergy.panel.greeting')}
           </AppText>
           <AppText variant="headline" color="onBrand">

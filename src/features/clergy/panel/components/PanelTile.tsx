@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, ArchTile, SurfaceCard } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
 import { createStyles, radius, spacing } from '@/theme';
 
 import type { TileBadge } from '../hooks/useTileBadges';
@@ -21,6 +22,7 @@ interface PanelTileProps {
 export function PanelTile({ tile, subtitle, badge, isFullWidth, onPress }: PanelTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const label = t(tile.labelKey);
   const hasBadge = badge !== undefined && badge.count > 0;
 
@@ -30,24 +32,22 @@ export function PanelTile({ tile, subtitle, badge, isFullWidth, onPress }: Panel
       onPress={onPress}
       style={isFullWidth ? styles.fullWidthTile : styles.tile}
     >
-      <ArchTile icon={tile.icon} palette={tile.palette} width={isFullWidth ? 44 : 60} />
+      {!(isLargeText && subtitle) && (
+        <ArchTile icon={tile.icon} palette={tile.palette} width={isFullWidth ? 44 : 60} />
+      )}
       <View style={isFullWidth ? styles.fullWidthLabel : styles.label}>
-        <AppText
-          variant={subtitle ? 'cardTitle' : 'badge'}
-          align={isFullWidth ? 'left' : 'center'}
-          maxScale={2}
-        >
+        <AppText variant={subtitle ? 'cardTitle' : 'badge'} align={isFullWidth ? 'left' : 'center'}>
           {label}
         </AppText>
         {subtitle ? (
-          <AppText variant="bodySmall" color="textSecondary" maxScale={1.5}>
+          <AppText variant="bodySmall" color="textSecondary">
             {subtitle}
           </AppText>
         ) : null}
       </View>
       {hasBadge && (
         <View style={[styles.badge, !isFullWidth && styles.cornerBadge]}>
-          <AppText variant="badge" color="onAccent" align="center" maxScale={1.4}>
+          <AppText variant="badge" color="onAccent" align="center">
             {badge.count}
           </AppText>
         </View>

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, LabeledButton, ListGroup, ListRow } from '@/components';
+import { AppText, LabeledButton, ListGroup, ListRow, WeekPicker } from '@/components';
+import { useToday } from '@/hooks/useClock';
 import { formatTime } from '@/i18n/format';
 import type { EditableParish } from '@/services/api/generated';
 import type { ClergyNavigation } from '@/types/routes/clergy';
 
 import { TimeRow } from './TimeRow';
-import { WeekPicker } from './WeekPicker';
 
 interface IntentionsTabProps {
   content: EditableParish;
@@ -18,6 +18,7 @@ interface IntentionsTabProps {
 export function IntentionsTab({ content, date, onSelectDate }: IntentionsTabProps) {
   const { t } = useTranslation();
   const { navigate } = useNavigation<ClergyNavigation>();
+  const today = useToday();
   const parishId = content.parish.id;
   const intentions = content.intentions.filter((intention) => intention.date === date);
 
@@ -28,7 +29,14 @@ export function IntentionsTab({ content, date, onSelectDate }: IntentionsTabProp
         label={t('parishEditor.intentions.pasteWeek')}
         onPress={() => navigate('IntentionPaste', { parishId })}
       />
-      <WeekPicker selectedDate={date} onSelectDate={onSelectDate} />
+      <WeekPicker
+        week={date}
+        minWeek={today}
+        onWeekChange={onSelectDate}
+        selectionColor="accent"
+        selectedDate={date}
+        onSelectDate={onSelectDate}
+      />
       <ListGroup>
         {intentions.length === 0 && (
           <ListRow
@@ -44,7 +52,7 @@ export function IntentionsTab({ content, date, onSelectDate }: IntentionsTabProp
             timeLabel={formatTime(time)}
             onEdit={() => navigate('IntentionForm', { parishId, date, intentionId: id })}
           >
-            <AppText variant="bodySmall" maxScale={1.8} accessibilityLanguage="pl">
+            <AppText variant="bodySmall" accessibilityLanguage="pl">
               {text}
             </AppText>
           </TimeRow>

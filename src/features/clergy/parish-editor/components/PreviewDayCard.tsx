@@ -26,7 +26,7 @@ export function PreviewDayCard({ day }: { day: PreviewDay }) {
           {texts.map((text, index) => (
             <Fragment key={index}>
               {index > 0 && <Divider />}
-              <AppText variant="bodySmall" maxScale={1.8} accessibilityLanguage="pl">
+              <AppText variant="bodySmall" accessibilityLanguage="pl">
                 {text}
               </AppText>
             </Fragment>

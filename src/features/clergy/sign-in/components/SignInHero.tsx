@@ -17,7 +17,7 @@ export function SignInHero() {
       <AppText role="heading" variant="headline" color="onBrand" align="center">
         {t('clergy.panel.title')}
       </AppText>
-      <AppText variant="bodySmall" color="onBrandSecondary" align="center" maxScale={1.5}>
+      <AppText variant="bodySmall" color="onBrandSecondary" align="center">
         {t('clergy.signIn.subtitle')}
       </AppText>
       <View style={[styles.header, { top }]}>

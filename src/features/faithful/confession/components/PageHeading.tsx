@@ -25,7 +25,7 @@ export function PageHeading({ overline, title, icon, numeral }: PageHeadingProps
         </ArchTile>
       )}
       <View style={styles.text}>
-        <AppText variant="overline" color="textAccent" maxScale={1.6}>
+        <AppText variant="overline" color="textAccent">
           {overline}
         </AppText>
         <AppText role="heading" variant={isCompact ? 'title' : 'headline'}>

@@ -4,27 +4,27 @@ import { View } from 'react-native';
 import { MonthGrid } from '@/components';
 import { createStyles, radius } from '@/theme';
 
-import { listEventsOnDate, type DatedEvent } from '../eventDates';
+import type { DatedEvent } from '../eventDates';
 
 const MAX_DOT_COUNT = 3;
 
 interface EventCalendarProps {
-  events: readonly DatedEvent[];
+  listEvents: (date: string) => DatedEvent[];
   selectedDate: string;
   onSelectDate: (date: string) => void;
 }
 
-export function EventCalendar({ events, selectedDate, onSelectDate }: EventCalendarProps) {
+export function EventCalendar({ listEvents, selectedDate, onSelectDate }: EventCalendarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   const describeDate = (date: string) => {
-    const count = listEventsOnDate(events, date).length;
+    const count = listEvents(date).length;
     return count > 0 ? t('news.events.count', { count }) : undefined;
   };
   const renderDots = (date: string, isSelected: boolean) => (
     <View style={styles.dots}>
-      {listEventsOnDate(events, date)
+      {listEvents(date)
         .slice(0, MAX_DOT_COUNT)
         .map(({ id }) => (
           <View key={id} style={[styles.dot, isSelected && styles.selectedDot]} />

@@ -10,8 +10,9 @@ import {
   SectionHeader,
 } from '@/components';
 import { useToday } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
 import { formatDate } from '@/i18n/format';
-import { getMonthStart } from '@/utils/dates';
+import { getMonthStart, getWeekStart, listDates } from '@/utils/dates';
 import { capitalizeText } from '@/utils/text';
 
 import { listEventsOnDate, type DatedEvent } from '../eventDates';
@@ -42,16 +43,29 @@ function DayEvents({ events }: { events: DatedEvent[] }) {
 
 export function EventMonthView({ controls, isIncluded }: EventViewProps) {
   const [selectedDate, setSelectedDate] = useState(useToday());
-  const query = useEventsQuery(getMonthStart(selectedDate));
-  const events = query.data?.filter(isIncluded) ?? [];
+  const month = getMonthStart(selectedDate);
+  const query = useEventsQuery(month);
+  // In place of the month, a wrapped calendar shows a week, which can span two months.
+  const { isWeekWrapped } = useLayout();
+  const weekMonths = listDates(getWeekStart(selectedDate), 7).map(getMonthStart);
+  const adjacentMonth = weekMonths.find((weekMonth) => weekMonth !== month) ?? month;
+  const adjacentQuery = useEventsQuery(isWeekWrapped ? adjacentMonth : month);
+  const listEvents = (date: string) => {
+    const { data = [] } = getMonthStart(date) === month ? query : adjacentQuery;
+    return listEventsOnDate(data, date).filter(isIncluded);
+  };
 
   return (
     <ScreenScroll onRefresh={query.refetch}>
       {controls}
-      <EventCalendar events={events} selectedDate={selectedDate} onSelectDate={setSelectedDate} />
+      <EventCalendar
+        listEvents={listEvents}
+        selectedDate={selectedDate}
+        onSelectDate={setSelectedDate}
+      />
       <SectionHeader title={capitalizeText(formatDate(selectedDate, 'weekdayDayMonth'))} />
       <QuerySection query={query} skeleton={<ListSkeleton rowCount={1} thumbnailSize={64} />}>
-        {() => <DayEvents events={listEventsOnDate(events, selectedDate)} />}
+        {() => <DayEvents events={listEvents(selectedDate)} />}
       </QuerySection>
     </ScreenScroll>
   );

@@ -19,13 +19,15 @@ export function EventSummaryCard({ event }: { event: DatedEvent }) {
       onPress={() => navigate('EventDetail', { eventId: event.id })}
       style={!isLargeText && styles.row}
     >
-      <DateBadge date={event.startDate} />
+      {!isLargeText && <DateBadge date={event.startDate} />}
       <View style={styles.text}>
         <AppText variant="badge" color="textAccent">
           {t(`news.events.types.${event.type}`)}
         </AppText>
         <AppText variant="cardTitle">{event.title}</AppText>
-        <AppText variant="bodySmall">{formatEventPeriod(event)}</AppText>
+        <AppText variant="bodySmall">
+          {formatEventPeriod(event, isLargeText ? 'weekdayDayMonth' : 'weekday')}
+        </AppText>
         <AppText variant="bodySmall" color="textSecondary">
           {event.place}
         </AppText>

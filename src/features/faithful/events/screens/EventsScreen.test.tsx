@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock, createList } from '@test/apiMock';
 import { setNow } from '@test/clock';
 import { createEvent } from '@test/factories/news';
 import { renderScreen } from '@test/renderScreen';
+import { setWindow } from '@test/window';
 
 import { EventsScreen } from './EventsScreen';
 
@@ -57,4 +58,28 @@ test('a past month is requested by its dates', async () => {
   await screen.findByText('No events on this day');
 
   expect(apiMock.history.get.at(-1).params).toEqual({ from: '2027-01-01', to: '2027-01-31' });
+});
+
+test('a 320-point screen shows one week in place of the month', async () => {
+  await act(() => setWindow({ width: 320 }));
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Calendar' }));
+
+  expect(screen.getAllByRole('radio', { name: /February/ })).toHaveLength(7);
+});
+
+test('a week marks the events of both its months', async () => {
+  const newYearEvent = createEvent({ start: '2027-01-01T10:00:00Z', end: '2027-01-01T11:00:00Z' });
+  apiMock
+    .onGet('/events')
+    .reply(({ params }) => [200, createList(params.from === '2027-01-01' ? [newYearEvent] : [])]);
+  await act(() => setWindow({ width: 320 }));
+  await fireEvent.press(screen.getByRole('radio', { name: 'Calendar' }));
+
+  for (let pressCount = 0; pressCount < 5; pressCount += 1)
+    await fireEvent.press(screen.getByRole('button', { name: 'Previous week' }));
+
+  expect(
+    await screen.findByRole('radio', { name: 'Friday, 1 January, 1 event' }),
+  ).toBeOnTheScreen();
 });

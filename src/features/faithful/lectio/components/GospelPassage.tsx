@@ -21,9 +21,7 @@ export function GospelPassage({ bundle }: { bundle: DayBundle }) {
 
   return (
     <SurfaceCard style={{ gap: spacing.md }}>
-      <AppText variant="label" maxScale={1.6}>
-        {formulary.celebrationName}
-      </AppText>
+      <AppText variant="label">{formulary.celebrationName}</AppText>
       <Divider />
       <ReadingSection key={formulary.id} section={gospel} />
       {formulary.attribution ? (

@@ -51,7 +51,7 @@ export function StepContent({ step, bundle }: { step: LectioStep; bundle: DayBun
         <AppText role="heading" variant="display" align="center" maxScale={1.15}>
           {t(`prayer.lectio.steps.${step}`)}
         </AppText>
-        <AppText variant="quote" color="textSecondary" align="center" maxScale={1.6}>
+        <AppText variant="quote" color="textSecondary" align="center">
           {instruction ?? t(`prayer.lectio.instructions.${step}`)}
         </AppText>
       </View>

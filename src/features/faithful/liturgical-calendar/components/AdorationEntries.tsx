@@ -25,7 +25,7 @@ function AdorationBanner() {
         <LightRays color={motif.accent} glowRadius={100} />
         <ArchTile icon="monstrance" palette="gold" width={108} />
       </View>
-      <AppText role="heading" variant="title" color="onBrand" align="center" maxScale={1.4}>
+      <AppText role="heading" variant="title" color="onBrand" align="center">
         {t('prayer.adoration.heading')}
       </AppText>
     </GradientSurface>

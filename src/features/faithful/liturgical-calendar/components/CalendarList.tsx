@@ -2,6 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AppText,
+  ArchFrame,
+  ColorSwatch,
   LabeledButton,
   ListGroup,
   ListRow,
@@ -16,7 +19,7 @@ import { capitalizeText } from '@/utils/text';
 
 import { useMonthQuery } from '../hooks/useMonthQuery';
 
-/** Replaces the grid at large font scales, where seven columns do not fit. */
+/** Replaces the grid where seven columns do not fit. */
 export function CalendarList(headerProps: MonthHeaderProps) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
@@ -38,6 +41,14 @@ export function CalendarList(headerProps: MonthHeaderProps) {
             {items.map(({ date, name, color }) => (
               <ListRow
                 key={date}
+                leading={
+                  <ArchFrame width={48} fill={date === today ? 'accentContainer' : 'surfaceMuted'}>
+                    <AppText aria-hidden variant="listLabel">
+                      {formatDate(date, 'day')}
+                    </AppText>
+                    <ColorSwatch color={color} size={14} />
+                  </ArchFrame>
+                }
                 overline={capitalizeText(formatDate(date, 'weekdayDayMonth'))}
                 title={name}
                 titleVariant="label"

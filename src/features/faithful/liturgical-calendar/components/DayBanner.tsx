@@ -29,10 +29,10 @@ export function DayBanner({ day }: { day: LiturgicalDay }) {
           style={[styles.rose, { right: visibleRoseWidth - ROSE_SIZE }]}
         />
       )}
-      <AppText variant="overline" maxScale={1.7} style={{ color: onHeroAccent }}>
+      <AppText variant="overline" style={{ color: onHeroAccent }}>
         {`${formatDate(day.date, 'dayMonth')} · ${weekday}`}
       </AppText>
-      <AppText role="heading" variant="title" maxScale={1.2} style={{ color: onHero }}>
+      <AppText role="heading" variant="title" style={{ color: onHero }}>
         {day.name}
       </AppText>
     </GradientSurface>

@@ -18,11 +18,11 @@ export function LiturgicalCalendarScreen({
   navigation,
 }: RootScreenProps<'LiturgicalCalendar'>) {
   const { t } = useTranslation();
-  const { isLargeText } = useLayout();
+  const { isWeekWrapped } = useLayout();
   const today = useToday();
   const selectedDate = useRouteDate(route.params?.date);
   const monthQuery = useMonthQuery(selectedDate);
-  const hasTodayButton = !isLargeText && selectedDate !== today;
+  const hasTodayButton = !isWeekWrapped && selectedDate !== today;
   const selectDate = (date: string) => navigation.setParams({ date });
   const selectMonth = (month: string) => selectDate(month === getMonthStart(today) ? today : month);
 
@@ -42,7 +42,7 @@ export function LiturgicalCalendarScreen({
         }
       />
       <ScreenScroll onRefresh={monthQuery.refetch}>
-        {isLargeText ? (
+        {isWeekWrapped ? (
           <CalendarList month={selectedDate} onMonthChange={selectMonth} />
         ) : (
           <>

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Paragraphs } from '@/components';
 import { CrossDivider } from '@/features/faithful/readings';
 import type { Formulary } from '@/services/api/generated';
-import { insertNonBreakingSpaces } from '@/utils/text';
 
 function Rubric({ title }: { title: string }) {
   return (
-    <AppText role="heading" variant="overline" color="textRubric" maxScale={1.7}>
+    <AppText role="heading" variant="overline" color="textRubric">
       {title}
     </AppText>
   );
@@ -36,10 +35,9 @@ export function MassPrayers({ formulary }: { formulary: Formulary }) {
               isReading
               selectable
               accessibilityLanguage="pl"
-              android_hyphenationFrequency="normal"
             >
               <AppText variant="scripture" color="textRubric" isReading>{`${index + 1}. `}</AppText>
-              {insertNonBreakingSpaces(petition)}
+              {petition}
             </AppText>
           ))}
           <CelebrantText text={formulary.prayersConclusion} />

@@ -13,7 +13,7 @@ export function AnnouncementText({ weekOf, body }: Pick<Announcement, 'weekOf' |
         variant="overline"
         title={t('parishes.announcements.weekOf', { date: formatDate(weekOf, 'full') })}
       />
-      <AppText selectable accessibilityLanguage="pl" android_hyphenationFrequency="normal">
+      <AppText selectable accessibilityLanguage="pl">
         {body}
       </AppText>
     </SurfaceCard>

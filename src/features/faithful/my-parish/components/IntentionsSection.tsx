@@ -9,6 +9,7 @@ import {
   ListRow,
   QuerySection,
   TextSkeleton,
+  WeekStrip,
 } from '@/components';
 import { TimeChip, useIntentionsQuery } from '@/features/faithful/parishes';
 import { useNow, useToday } from '@/hooks/useClock';
@@ -18,8 +19,6 @@ import type { Intention } from '@/services/api/generated';
 import { spacing } from '@/theme';
 import { addDays, getWeekStart } from '@/utils/dates';
 import { isUpcoming } from '@/utils/massOccurrences';
-
-import { WeekStrip } from './WeekStrip';
 
 function DayIntentions({ intentions }: { intentions: Intention[] }) {
   const { t } = useTranslation();
@@ -70,13 +69,18 @@ export function IntentionsSection({ parishId }: { parishId: number }) {
     <QuerySection query={query} skeleton={<TextSkeleton lineCount={5} />}>
       {({ items }) => (
         <>
-          <WeekStrip selectedDate={selectedDate} onSelectDate={setChosenDate} />
+          <WeekStrip
+            week={selectedDate}
+            selectionColor="accent"
+            selectedDate={selectedDate}
+            onSelectDate={setChosenDate}
+          />
           <DayIntentions intentions={items.filter((item) => item.date === selectedDate)} />
           <LabeledButton
             variant="outlined"
             size="small"
             icon={isNextWeek ? 'arrow-left' : 'arrow-right'}
-            label={t(isNextWeek ? 'parishes.intentions.thisWeek' : 'parishes.intentions.nextWeek')}
+            label={t(isNextWeek ? 'parishes.intentions.thisWeek' : 'common.nextWeek')}
             onPress={() => setChosenDate(isNextWeek ? undefined : nextMonday)}
           />
         </>

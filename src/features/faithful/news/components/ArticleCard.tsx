@@ -8,7 +8,6 @@ import { useToday } from '@/hooks/useClock';
 import { useLayout } from '@/hooks/useLayout';
 import { formatRelativeDate } from '@/i18n/format';
 import { radius, sizes, spacing } from '@/theme';
-import { insertNonBreakingSpaces } from '@/utils/text';
 import { toWarsawTime } from '@/utils/warsawTime';
 
 import type { ArticleSummary } from '../types';
@@ -44,7 +43,7 @@ export function ArticleCard({
             <AppText variant="badge" color="textAccent">
               {t(`news.categories.${article.category}`)}
             </AppText>
-            {` · ${insertNonBreakingSpaces(date)}`}
+            {` · ${date}`}
           </AppText>
           <AppText variant="cardTitle">{article.title}</AppText>
         </View>

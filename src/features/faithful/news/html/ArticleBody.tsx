@@ -7,11 +7,11 @@ import {
 } from '@native-html/render';
 import { memo, useMemo } from 'react';
 
-import { openLink } from '@/components';
+import { openLink, typesetText } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
 import { resolveApiUrl } from '@/services/api/apiUrl';
 import { useSettingsStore } from '@/services/settings/settingsStore';
 import { useTheme } from '@/theme';
-import { insertNonBreakingSpaces } from '@/utils/text';
 
 import { ArticleIdContext, HtmlImage } from './HtmlImage';
 import { HtmlList } from './HtmlList';
@@ -29,12 +29,19 @@ const RENDERER_PROPS: Partial<RenderersProps> = {
       openLink(href.startsWith('/') ? resolveApiUrl(href) : href),
   },
 };
-const DOM_VISITORS: DomVisitorCallbacks = {
-  onText(node) {
-    node.data = insertNonBreakingSpaces(node.data);
-  },
-};
 const TEXT_PROPS = { selectable: true };
+
+function useDomVisitors(): DomVisitorCallbacks {
+  const { width: screenWidth, fontScale: scale } = useLayout();
+  return useMemo(
+    () => ({
+      onText(node) {
+        node.data = typesetText(node.data, { variant: 'body', scale, screenWidth });
+      },
+    }),
+    [scale, screenWidth],
+  );
+}
 
 interface ArticleBodyProps {
   articleId: number;
@@ -45,6 +52,7 @@ interface ArticleBodyProps {
 export const ArticleBody = memo(function ArticleBody({ articleId, html, width }: ArticleBodyProps) {
   const theme = useTheme();
   const textScale = useSettingsStore((settings) => settings.textScale);
+  const domVisitors = useDomVisitors();
   const styleProps = useMemo(() => createHtmlStyles(theme, textScale), [theme, textScale]);
 
   return (
@@ -56,7 +64,7 @@ export const ArticleBody = memo(function ArticleBody({ articleId, html, width }:
         renderers={RENDERERS}
         renderersProps={RENDERER_PROPS}
         customHTMLElementModels={ELEMENT_MODELS}
-        domVisitors={DOM_VISITORS}
+        domVisitors={domVisitors}
         defaultTextProps={TEXT_PROPS}
         enableCSSInlineProcessing={false}
         {...styleProps}

@@ -1,6 +1,13 @@
 import type { MixedStyleDeclaration } from '@native-html/render';
 
-import { spacing, typography, type TextVariant, type Theme } from '@/theme';
+import {
+  getLineHeight,
+  getVariantScale,
+  spacing,
+  typography,
+  type TextVariant,
+  type Theme,
+} from '@/theme';
 
 export const FONT_FAMILIES = Object.values(typography).map((font) => font.fontFamily);
 
@@ -14,13 +21,16 @@ export function createHtmlStyles({ colors }: Theme, textScale: number) {
     };
   }
   function getFont(variant: TextVariant, scale = textScale): MixedStyleDeclaration {
-    const { fontSize, lineHeight } = typography[variant];
-    return { ...getFace(variant), fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+    return {
+      ...getFace(variant),
+      fontSize: typography[variant].fontSize * scale,
+      lineHeight: getLineHeight(variant, scale) * scale,
+    };
   }
 
   const block = { marginTop: 0, marginBottom: spacing.md, marginLeft: 0, marginRight: 0 };
   const headingMargins = { marginTop: spacing.sm, marginBottom: spacing.sm };
-  const heading = { ...getFont('title', Math.min(textScale, 1.8)), ...headingMargins };
+  const heading = { ...getFont('title', getVariantScale('title', textScale)), ...headingMargins };
   const subheading = { ...getFont('cardTitle'), ...headingMargins };
   const caption = { ...getFont('caption'), color: colors.textSecondary };
 

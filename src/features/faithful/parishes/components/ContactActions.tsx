@@ -31,7 +31,7 @@ function ContactAction({ icon, label, onPress }: ContactActionProps) {
       <View style={styles.circle}>
         <Icon name={icon} isFilled={icon !== 'globe'} />
       </View>
-      <AppText variant="badge" align="center" maxScale={1.7}>
+      <AppText variant="badge" align="center">
         {label}
       </AppText>
     </AppPressable>

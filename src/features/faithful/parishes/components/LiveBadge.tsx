@@ -25,7 +25,7 @@ export function LiveBadge() {
   return (
     <View style={styles.badge}>
       <Animated.View style={[styles.dot, pulseStyle]} />
-      <AppText variant="badge" color="onLive" maxScale={1.3}>
+      <AppText variant="badge" color="onLive">
         {t('parishes.streams.live')}
       </AppText>
     </View>

@@ -46,7 +46,7 @@ export function MassDayGroup({ group, now, phone }: MassDayGroupProps) {
         </AppText>
       </View>
       {feastName ? (
-        <AppText variant="badge" color="textAccent" maxScale={1.7}>
+        <AppText variant="badge" color="textAccent">
           {feastName}
         </AppText>
       ) : null}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, getChurchStyle, HERO_OVERLAP, StatusBarScrim, StatusLabel } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 import type { Parish } from '@/services/api/generated';
-import { motif, spacing } from '@/theme';
+import { motif, sizes, spacing } from '@/theme';
 
 import { ParishImage } from './ParishImage';
 
@@ -56,6 +56,22 @@ function PhotoPager({ parish }: { parish: Parish }) {
   );
 }
 
+function HeroPicture({ parish }: { parish: Parish }) {
+  const { top } = useSafeAreaInsets();
+  const { isShort } = useLayout();
+
+  if (parish.photoUrls.length > 0) return <PhotoPager parish={parish} />;
+  if (isShort) return <View style={{ height: top + sizes.navigationBar + spacing.sm }} />;
+  return (
+    <ParishImage
+      parishId={parish.id}
+      photoUrl={null}
+      skyHeight={225}
+      style={{ height: top + ILLUSTRATION_HEIGHT }}
+    />
+  );
+}
+
 interface ParishHeroProps {
   parish: Parish;
   subtitle: string;
@@ -69,16 +85,7 @@ export function ParishHero({ parish, subtitle, header }: ParishHeroProps) {
   return (
     <View style={{ backgroundColor: getHeroColor(parish.id) }}>
       <View style={[styles.header, { top }]}>{header}</View>
-      {parish.photoUrls.length > 0 ? (
-        <PhotoPager parish={parish} />
-      ) : (
-        <ParishImage
-          parishId={parish.id}
-          photoUrl={null}
-          skyHeight={225}
-          style={{ height: top + ILLUSTRATION_HEIGHT }}
-        />
-      )}
+      <HeroPicture parish={parish} />
       <View style={styles.text}>
         <AppText
           role="heading"
@@ -87,7 +94,7 @@ export function ParishHero({ parish, subtitle, header }: ParishHeroProps) {
         >
           {parish.name}
         </AppText>
-        <AppText variant="bodySmall" color="onBrandSecondary" maxScale={1.5}>
+        <AppText variant="bodySmall" color="onBrandSecondary">
           {subtitle}
         </AppText>
       </View>

@@ -41,7 +41,7 @@ export function CelebrationPage({ name, color, children }: CelebrationPageProps)
             <ColorSwatch color={color} size={16} />
           </View>
         )}
-        <AppText variant="label" maxScale={1.6} style={styles.name}>
+        <AppText variant="label" style={styles.name}>
           {name}
         </AppText>
         <IconButton

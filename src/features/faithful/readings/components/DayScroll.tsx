@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CachedBanner, DateStepper, useRefreshControl, type QueryState } from '@/components';
 import { DayFallback } from '@/features/faithful/day-bundles';
+import { useLayout } from '@/hooks/useLayout';
 import type { DayBundle } from '@/services/api/generated';
 import { spacing } from '@/theme';
 
@@ -30,13 +31,15 @@ export function DayScroll({
   const refreshControl = useRefreshControl(query.refetch);
   const bundle = query.data;
   const isPickerShown = hasFormularyPicker && bundle && bundle.formularies.length > 1;
+  // At large text the picker is a row with its own label.
+  const pickerHint = useLayout().isLargeText ? undefined : t('liturgy.readings.chooseFormulary');
 
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
       <View style={styles.controls}>
         <DateStepper
           date={date}
-          caption={isPickerShown ? t('liturgy.readings.chooseFormulary') : bundle?.day.rankLabel}
+          caption={isPickerShown ? pickerHint : bundle?.day.rankLabel}
           onChange={onDateChange}
         />
         <PastDayBanner date={date} onDateChange={onDateChange} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components';
 import type { Passage } from '@/services/api/generated';
 import { spacing } from '@/theme';
-import { insertNonBreakingSpaces, splitParagraphs } from '@/utils/text';
+import { splitParagraphs } from '@/utils/text';
 
 import { getSpokenText } from '../passageText';
 
@@ -15,7 +15,7 @@ export function PassageText({ passage }: { passage: Passage }) {
   return (
     <View style={styles.passage}>
       {heading ? (
-        <AppText variant="title" isReading maxScale={1.8} accessibilityLanguage="pl">
+        <AppText variant="title" isReading accessibilityLanguage="pl">
           {heading}
         </AppText>
       ) : null}
@@ -24,7 +24,7 @@ export function PassageText({ passage }: { passage: Passage }) {
           <AppText variant="cardTitle" color="textRubric" isReading>
             {t('liturgy.readings.refrain')}
           </AppText>{' '}
-          {insertNonBreakingSpaces(refrain)}
+          {refrain}
         </AppText>
       ) : null}
       {splitParagraphs(text).map((paragraph, index) => (
@@ -36,7 +36,6 @@ export function PassageText({ passage }: { passage: Passage }) {
           role="group"
           aria-label={getSpokenText(paragraph)}
           accessibilityLanguage="pl"
-          android_hyphenationFrequency="normal"
         >
           {paragraph}
         </AppText>

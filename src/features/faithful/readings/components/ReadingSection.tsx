@@ -18,13 +18,7 @@ export function ReadingSection({ section }: { section: Section }) {
   return (
     <View testID={`section-${section.kind}`} style={styles.section}>
       <View style={styles.header}>
-        <AppText
-          role="heading"
-          variant="overline"
-          color="textRubric"
-          maxScale={1.7}
-          style={styles.headerText}
-        >
+        <AppText role="heading" variant="overline" color="textRubric" style={styles.headerText}>
           {title}
         </AppText>
         {!hasAlternatives && (

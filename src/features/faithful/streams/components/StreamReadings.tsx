@@ -40,9 +40,7 @@ function LargeTypeReadings({ date }: { date: string }) {
     <>
       <FormularyPicker bundle={bundle} />
       <SurfaceCard>
-        <AppText variant="label" maxScale={1.6}>
-          {formulary.celebrationName}
-        </AppText>
+        <AppText variant="label">{formulary.celebrationName}</AppText>
         <Divider />
         <ReadingScaleContext value={isLargeText ? 1 : LARGE_TYPE_SCALE}>
           <FormularySections formulary={formulary} />

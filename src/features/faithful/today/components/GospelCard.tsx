@@ -17,7 +17,7 @@ export function GospelCard({ bundle }: { bundle: DayBundle }) {
   const { date } = bundle.day;
   const title = [t('liturgy.today.readings').toUpperCase(), gospel?.reference]
     .filter(Boolean)
-    .join(' · ');
+    .join(isLargeText ? '\n' : ' · ');
   const summary = t(
     formulary?.sections.length
       ? 'liturgy.today.openReadings'

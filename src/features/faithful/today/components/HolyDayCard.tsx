@@ -14,12 +14,20 @@ export function HolyDayCard({ holyDay: { date, name } }: { holyDay: HolyDay }) {
 
   return (
     <SurfaceCard style={styles.card}>
-      <DatedHeading date={date} title={name}>
-        <AppText variant="label" color="textRubric">
-          {t(isEve ? 'parishEditor.holyDay.tomorrow' : 'parishEditor.holyDay.today')}
+      {isEve ? (
+        <>
+          <DatedHeading date={date} title={name}>
+            <AppText variant="label" color="textRubric">
+              {t('parishEditor.holyDay.tomorrow')}
+            </AppText>
+          </DatedHeading>
+          <AppText variant="bodySmall">{t('parishEditor.holyDay.eveHint')}</AppText>
+        </>
+      ) : (
+        <AppText role="heading" variant="cardTitle" color="textRubric">
+          {t('parishEditor.holyDay.today')}
         </AppText>
-      </DatedHeading>
-      {isEve && <AppText variant="bodySmall">{t('parishEditor.holyDay.eveHint')}</AppText>}
+      )}
       <LabeledButton
         icon="clock"
         size="small"

@@ -39,7 +39,7 @@ export function LiturgicalHero({ date, name, color, note }: LiturgicalHeroProps)
     >
       <RadiantRose size={ROSE_SIZE} palette={color} style={[styles.rose, rosePosition]} />
       <View style={[styles.text, !isLargeText && { width: textWidth }]}>
-        <AppText variant="overline" maxScale={1.7} style={{ color: onHeroAccent }}>
+        <AppText variant="overline" style={{ color: onHeroAccent }}>
           {formatDate(date, 'full')}
         </AppText>
         <AppText

@@ -6,6 +6,7 @@ import { AppPressable, AppText, ArchTile } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 import { spacing } from '@/theme';
 
+const MIN_GRID_WIDTH = 190;
 const TILES = [
   { route: 'Lectio', labelKey: 'liturgy.today.lectio', icon: 'candle', palette: 'navy' },
   { route: 'Reflection', labelKey: 'liturgy.today.reflection', icon: 'feather', palette: 'green' },
@@ -21,7 +22,8 @@ const TILES = [
 export function PrayerTiles({ date }: { date: string }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { isCompact } = useLayout();
+  const { width, fontScale, isCompact } = useLayout();
+  const isList = width / fontScale < MIN_GRID_WIDTH;
 
   return (
     <View style={styles.grid}>
@@ -29,10 +31,10 @@ export function PrayerTiles({ date }: { date: string }) {
         <AppPressable
           key={route}
           onPress={() => navigate(route, { date })}
-          style={[styles.tile, { width: isCompact ? '50%' : '25%' }]}
+          style={[styles.tile, { width: isCompact ? '50%' : '25%' }, isList && styles.row]}
         >
-          <ArchTile icon={icon} palette={palette} />
-          <AppText variant="badge" align="center" maxScale={1.7}>
+          <ArchTile icon={icon} palette={palette} width={isList ? 56 : undefined} />
+          <AppText variant="badge" align={isList ? 'left' : 'center'} style={styles.label}>
             {t(labelKey)}
           </AppText>
         </AppPressable>
@@ -44,4 +46,6 @@ export function PrayerTiles({ date }: { date: string }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, paddingVertical: spacing.xs },
   tile: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: 2 },
+  row: { width: '100%', flexDirection: 'row', gap: spacing.lg },
+  label: { flexShrink: 1 },
 });

@@ -1,0 +1,37 @@
+import { typesetText } from './typesetting';
+
+const showHyphens = (text, scale = 2) =>
+  typesetText(text, { variant: 'body', scale, screenWidth: 320 }).replaceAll('\u00ad', '·');
+
+test('a long word gets a soft hyphen at the last syllable that fits a line', () => {
+  expect(showHyphens('Trójcy Przenajświętszej')).toBe('Trójcy Przenaj·świętszej');
+});
+
+test('a smaller scale leaves the same word whole', () => {
+  expect(showHyphens('Trójcy Przenajświętszej', 1.2)).toBe('Trójcy Przenajświętszej');
+});
+
+test('a no-break space gives way when the pair would not fit a line', () => {
+  expect(showHyphens('św. Wojciecha')).toBe('św. Wojciecha');
+});
+
+test('a short pair keeps its no-break space', () => {
+  expect(showHyphens('św. Anny')).toBe('św.\u00a0Anny');
+});
+
+test('a word longer than two lines gets two soft hyphens', () => {
+  expect(showHyphens('Przenajświętszej', 2.6)).toBe('Przenaj·święt·szej');
+});
+
+test.each(['kancelaria@parafia.example', 'https://diecezja.example/wiadomosci'])(
+  '%s stays whole',
+  (address) => {
+    expect(showHyphens(address)).toBe(address);
+  },
+);
+
+test('hyphenation changes no other character', () => {
+  const text = '†Przenajświętszej&<18:00>\r\n„Błogosławieni”🙏🙏🙏constructor';
+
+  expect(showHyphens(text).replaceAll('·', '')).toBe(text);
+});
