@@ -22,6 +22,7 @@ const OTHER_PAGES = {
   audit: 'audit/list',
   usage: 'usage',
   'search-empty': 'articles/list?q=xyz',
+  'not-found': 'articles/edit?pk=0',
   'password-reset': 'password-reset',
 };
 const RAW_VALUE = /\b(?:[a-z]+_[a-z0-9_]+|None|True|False)\b|#\d+/g;
@@ -96,6 +97,16 @@ test.describe('administrator', () => {
     await capturePage(page, 'date-picker');
   });
 
+  test('lost file', async ({ adminPage: page }) => {
+    await page.goto('certificates/create');
+    await page
+      .locator('[type=file]')
+      .setInputFiles('dev/server/fixtures/data/sample_certificate.pdf');
+    await getButton(page, 'Zapisz').click();
+    await expect(page.getByRole('alert')).toContainText('Wybierz plik ponownie');
+    await capturePage(page, 'form-lost-file');
+  });
+
   test('import preview', async ({ adminPage: page }) => {
     await previewImport(page, 'parishes', [
       'Wezwanie;Miejscowość;Adres;Szerokość geograficzna;Długość geograficzna;Msze w niedziele;Uwagi',
@@ -103,6 +114,7 @@ test.describe('administrator', () => {
       'św. Zofii;Wólka Stara;Wólka Stara 2;50,6;23,5;16.00 (18.00);',
       'św. Idziego;Wólka Mała;Wólka Mała 3;brak;23,6;9.00;',
     ]);
+    await expect(getButton(page, 'Zastosuj')).toBeVisible();
     await capturePage(page, 'import-preview');
   });
 });

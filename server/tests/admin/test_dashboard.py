@@ -102,3 +102,11 @@ def test_usage_page_sums_the_last_30_days(admin, session):
     session.commit()
 
     assert "Znajdź Mszę 14" in extract_text(admin.get("/admin/usage"))
+
+
+def test_card_with_findings_precedes_the_resolved_ones(admin):
+    CashEntryFactory(amount=-100)
+
+    text = extract_text(admin.get("/admin/"))
+
+    assert text.index("Ujemne salda") < text.index("Parafie bez godzin Mszy")

@@ -40,4 +40,7 @@ def join_labels(*labels: str | None) -> str:
 
 
 def truncate_text(text: str, max_length: int = 120) -> str:
-    return text if len(text) <= max_length else f"{text[: max_length - 1].rstrip()}…"
+    if len(text) <= max_length:
+        return text
+    whole_words = text[:max_length].rsplit(" ", maxsplit=1)[0]
+    return f"{whole_words.rstrip(' .,:;')}…"

@@ -30,6 +30,12 @@ SECURITY_HEADERS = {
     "Referrer-Policy": "same-origin",
     "X-Content-Type-Options": "nosniff",
 }
+STATUS_TITLES = {
+    403: "Brak dostępu",
+    404: "Nie znaleziono",
+    413: "Za duże pliki",
+    503: "Chwilowa przerwa",
+}
 STATUS_MESSAGES = {
     400: "Adres strony albo wysłane dane są nieprawidłowe.",
     403: "Twoje konto nie ma dostępu do tej strony.",
@@ -55,7 +61,10 @@ def render_error_page(request: Request, status_code: int, message: str | None = 
         # Signing in raises the body limit, so the same form can then be sent again.
         return render_expired_session_page(request, status_code)
     templates: Jinja2Templates = request.app.state.templates
-    context = {"message": message or STATUS_MESSAGES.get(status_code, STATUS_MESSAGES[400])}
+    context = {
+        "title": STATUS_TITLES.get(status_code, "Nie udało się"),
+        "message": message or STATUS_MESSAGES.get(status_code, STATUS_MESSAGES[400]),
+    }
     return templates.TemplateResponse(request, "error.html", context, status_code)
 
 

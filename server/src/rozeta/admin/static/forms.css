@@ -16,6 +16,13 @@
   font-size: 0.9375rem;
   line-height: 1.5rem;
 }
+.form-control::placeholder {
+  color: #6f7480;
+}
+textarea.form-control {
+  field-sizing: content;
+  min-height: calc(var(--row-count) * 1.5rem + 1.25rem);
+}
 .form-control:focus,
 .form-select:focus,
 .select2-container--focus .select2-selection.select2-selection {

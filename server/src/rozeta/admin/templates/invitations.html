@@ -11,7 +11,7 @@
     Każdy duchowny, który ma własny adres e-mail i nie ma konta, dostanie konto z rolą „Kapłan” oraz link do ustawienia hasła,
     ważny przez 7 dni. Loginem będzie jego adres e-mail.
   </p>
-  <p>Księża bez adresu albo ze wspólną skrzynką zostaną pominięci. Im <a href="{{ build_url('/clergy/list') }}">uzupełnij adres</a> albo <a href="{{ build_url('/accounts/create') }}">załóż konto osobno</a>.</p>
+  <p>Księża bez adresu albo ze wspólną skrzynką zostaną pominięci. <a href="{{ build_url('/clergy/list') }}">Uzupełnij ich adresy</a> albo <a href="{{ build_url('/accounts/create') }}">załóż im konta osobno</a>.</p>
   {% if counts.with_email_count %}<button class="btn btn-accent">Załóż konta i wyślij zaproszenia</button>{% endif %}
 </form>
 {% endblock %}

@@ -29,7 +29,7 @@
           {% for column in view.columns %}
           {% set sort = request.query_params.get('sort', '') %}
           {% set is_ascending = sort == column.name ~ '__asc' %}
-          <th scope="col" class="{{ 'text-end' if column.is_numeric }}">
+          <th scope="col" class="{{ 'text-end pe-5' if column.is_numeric }}">
             {% if column.name in view.sortable_fields %}
             <a href="{{ list_url(request, sort=column.name ~ ('__desc' if is_ascending else '__asc'), page=None) }}">
               {{ column.label }} {{ render_icon('sort-up' if is_ascending else 'sort-down' if sort == column.name ~ '__desc' else 'sort') }}
@@ -47,7 +47,7 @@
         <tr>
           {% for cell in row.cells %}
           {% set url = cell.url or (loop.first and edit_link) %}
-          <td class="{{ 'text-end' if view.columns[loop.index0].is_numeric }} {{ 'text-nowrap' if cell.text | length <= 20 }}">
+          <td class="{{ 'text-end pe-5' if view.columns[loop.index0].is_numeric }} {{ 'text-nowrap' if cell.text | length <= 26 }}">
             {% if url %}<a href="{{ url }}">{{ cell.text }}</a>
             {% elif cell.tone %}<span class="pill tone-{{ cell.tone }}">{{ cell.text }}</span>
             {% else %}{{ cell.text or '—' }}{% endif %}

@@ -149,6 +149,7 @@ class AuditView(ListView[AuditEntry]):
     key = "audit"
     menu_label = "Dziennik zmian"
     description = "Kto, kiedy i co zmienił. Wpisów nie można poprawiać ani usuwać."
+    empty_message = "Tu pojawi się każda zmiana zapisana przez kurię albo parafię."
     search_columns = (AuditEntry.subject, AuditEntry.account_login, AuditEntry.details)
     default_order = (AuditEntry.id.desc(),)
     columns = (

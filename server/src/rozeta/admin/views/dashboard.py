@@ -62,17 +62,20 @@ SHORTCUTS = (
 )
 
 
+def is_card_resolved(card: object) -> bool:
+    return isinstance(card, attention.AttentionCard) and not card.findings.total_count
+
+
 def load_dashboard(session: Session, request: Request) -> dict[str, object]:
+    cards = [
+        (card.template, card.load_card(session)) for card in CARDS if has_role(request, card.roles)
+    ]
     return {
         "today": get_calendar_days(session, [get_today()])[0],
         "diocese": session.get(Diocese, DIOCESE_ID),
         "can_edit_diocese": has_role(request, EDITORS),
         "shortcuts": [item for item in SHORTCUTS if has_role(request, item.roles)],
-        "cards": [
-            (card.template, card.load_card(session))
-            for card in CARDS
-            if has_role(request, card.roles)
-        ],
+        "cards": sorted(cards, key=lambda item: is_card_resolved(item[1])),
     }
 
 

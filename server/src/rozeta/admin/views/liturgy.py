@@ -40,9 +40,9 @@ READING_FIELDS = (
         "option_index", "Wariant", required=True, minimum=1, maximum=99, default=1, width=2
     ),
     TextAreaField("text", "Tekst", rows=6),
-    Field("refrain", "Refren psalmu", width=4),
-    Field("heading", "Własny nagłówek", width=4),
-    Field("attribution", "Źródło tekstu", width=4),
+    Field("refrain", "Refren psalmu", width=6),
+    Field("heading", "Własny nagłówek", width=6),
+    Field("attribution", "Źródło tekstu"),
 )
 
 

@@ -63,6 +63,7 @@ class PushMessageView(ListView[PushMessage]):
         "Nieudane doręczenia są ponawiane samoczynnie. Jeśli powiadomienie czeka ponad 10 minut, "
         "poproś opiekuna serwera o sprawdzenie usługi wysyłki."
     )
+    empty_message = "Nie wysłano jeszcze powiadomień. Włączysz je w artykule albo wydarzeniu."
     search_columns = (PushMessage.title, PushMessage.body)
     default_order = (PushMessage.send_at.desc(),)
     columns = (
@@ -85,6 +86,7 @@ class MailView(ListView[OutboxMail]):
         "Wiadomości z ostatnich 30 dni. Gdy e-mail nie dotarł, sprawdź adres w koncie odbiorcy "
         "i wyślij zaproszenie ponownie."
     )
+    empty_message = "Tu pojawią się zaproszenia, linki do hasła i przypomnienia."
     search_columns = (OutboxMail.subject, OutboxMail.recipient)
     default_order = (OutboxMail.id.desc(),)
     columns = (

@@ -98,8 +98,10 @@ class SaintTextView(RecordView[SaintText]):
     sections = (
         Section(
             "Patron",
-            LookupField("celebration_id", "Obchód", lookup=lookups.CELEBRATIONS, required=True),
-            ChoiceField("saint_class", "Grupa świętych", labels=SAINT_CLASS_LABELS, width=6),
+            LookupField(
+                "celebration_id", "Obchód", lookup=lookups.CELEBRATIONS, required=True, width=8
+            ),
+            ChoiceField("saint_class", "Grupa świętych", labels=SAINT_CLASS_LABELS, width=4),
             Field("name", "Imię", required=True, width=6, help_text="Np. „Św. Agnieszka”."),
             Field("title", "Tytuł", width=6, help_text="Np. „dziewica i męczennica”."),
             TextAreaField("message", "Przesłanie", required=True),

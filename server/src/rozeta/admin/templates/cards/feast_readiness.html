@@ -31,6 +31,6 @@
       </details>
       {% endif %}
     </li>
-    {% else %}<li class="hint">W ciągu 30 dni nie ma święta, którego godziny trzeba potwierdzić.</li>{% endfor %}
+    {% else %}<li class="hint p-0">W ciągu 30 dni nie ma święta, którego godziny trzeba potwierdzić.</li>{% endfor %}
   </ul>
 </section>

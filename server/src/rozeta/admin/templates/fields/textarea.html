@@ -1,2 +1,2 @@
 {{ label }}
-<textarea {{ attributes | xmlattr }} class="form-control" rows="{{ field.rows }}">{{ data or '' }}</textarea>
+<textarea {{ attributes | xmlattr }} class="form-control" rows="{{ field.rows }}" style="--row-count: {{ field.rows }}">{{ data or '' }}</textarea>
