@@ -22,6 +22,7 @@
 textarea.form-control {
   field-sizing: content;
   min-height: calc(var(--row-count) * 1.5rem + 1.25rem);
+  max-height: 80vh;
 }
 .form-control:focus,
 .form-select:focus,

@@ -9,7 +9,7 @@
   <h2>{{ title }}</h2>
   <p class="hint mb-2">{{ description }}</p>
   <table class="table">
-    <thead><tr><th scope="col">Wiersz</th><th scope="col">Kolumna</th><th scope="col">Wartość</th><th scope="col">Powód</th></tr></thead>
+    <thead><tr><th scope="col" class="w-1">Wiersz</th><th scope="col" class="w-25">Kolumna</th><th scope="col">Wartość</th><th scope="col" class="w-50">Powód</th></tr></thead>
     <tbody>
       {% for issue in issues[:MAX_LISTED_COUNT] %}
       <tr><td>{{ issue.row_number }}</td><td>{{ issue.column or '—' }}</td><td class="text-break">{{ (issue.value or '—') | truncate(120) }}</td><td>{{ issue.error.polish }}</td></tr>
