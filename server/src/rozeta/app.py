@@ -1,6 +1,5 @@
 """The FastAPI application factory."""
 
-import gc
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -15,6 +14,7 @@ from rozeta.core.cached_route import CacheHitMiddleware
 from rozeta.core.database import SessionFactory, create_database_engine, create_session_factory
 from rozeta.core.dependencies import AppContext
 from rozeta.core.error_handlers import add_error_handlers, render_status_error
+from rozeta.core.garbage_collection import reduce_garbage_collection
 from rozeta.core.plain_text_errors import PlainTextErrorMiddleware
 from rozeta.core.response_cache import ResponseCache
 from rozeta.core.schemas import MAX_BODY_BYTES, ErrorResponse
@@ -22,8 +22,6 @@ from rozeta.core.storage import MEDIA_URL_PREFIX, MediaStorage, PublicMediaFiles
 from rozeta.routers import ROUTERS
 from rozeta.settings import Settings, load_settings
 
-# At Python's default, a burst of requests is mostly spent rescanning the ones that are waiting.
-GC_ALLOCATION_THRESHOLD = 20_000
 # Without `content`, a route that returns a file would document its errors as that file type.
 ERROR_RESPONSE = {
     "model": ErrorResponse,
@@ -88,9 +86,7 @@ def create_app(
 
 
 def create_production_app() -> FastAPI:
-    # A large response triggers full garbage collections, which then skip the imported modules.
-    gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    reduce_garbage_collection()
     settings = load_settings(Settings)
     engine = create_database_engine(settings.database_url)
     return create_app(settings, session_factory=create_session_factory(engine))

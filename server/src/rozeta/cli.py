@@ -1,6 +1,6 @@
 """The `rozeta` command.
 
-Alembic, Celery and the admin are imported inside their commands, so that the others start sooner.
+Alembic, Celery, uvicorn and the admin load inside their commands, so that the others start sooner.
 """
 
 import json
@@ -8,7 +8,6 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-import uvicorn
 
 from rozeta.accounts.commands import commands as account_commands
 from rozeta.core.command_line import begin_command_session
@@ -64,6 +63,8 @@ def serve_api(
     workers: Annotated[int, typer.Option(min=1)] = 1,
 ) -> None:
     """Serve the API and the admin."""
+    import uvicorn
+
     # Invalid settings stop the command here, not each worker process in a restart loop.
     load_settings(Settings)
     typer.echo(f"Starting on http://{host}:{port}.")
