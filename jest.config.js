@@ -9,10 +9,7 @@ const ESM_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   '@formatjs',
-  '@native-html',
   '@phosphor-icons',
-  'stringify-entities',
-  'character-entities',
 ];
 
 function createProject(platform, testMatch) {

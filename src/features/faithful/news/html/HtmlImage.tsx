@@ -1,21 +1,21 @@
-import type { CustomBlockRenderer } from '@native-html/render';
 import { Image } from 'expo-image';
-import { createContext, use, useState } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { useArticleImageUri } from '../hooks/useArticleImageUri';
+import { ArticleContext } from './ArticleContext';
+import { openArticleLink } from './openArticleLink';
+import type { HtmlBlock } from './parseHtml';
 
 const DEFAULT_ASPECT_RATIO = 3 / 2;
 
-export const ArticleIdContext = createContext(0);
-
 function BodyImage({ url, description }: { url: string; description: string }) {
   const styles = useStyles();
-  const uri = useArticleImageUri(use(ArticleIdContext), url);
+  const uri = useArticleImageUri(use(ArticleContext).articleId, url);
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
   const [failedUri, setFailedUri] = useState<string | null>();
 
@@ -41,11 +41,19 @@ function BodyImage({ url, description }: { url: string; description: string }) {
   );
 }
 
-export const HtmlImage: CustomBlockRenderer = ({ tnode }) => {
+export function HtmlImage({ block }: { block: HtmlBlock }) {
   const { t } = useTranslation();
-  const { src, alt } = tnode.attributes;
-  return src ? <BodyImage url={src} description={alt || t('news.image')} /> : null;
-};
+  const { src, alt, href } = block.attributes;
+  if (!src) return null;
+
+  const image = <BodyImage url={src} description={alt || t('news.image')} />;
+  if (!href) return image;
+  return (
+    <Pressable role="link" onPress={() => openArticleLink(href)}>
+      {image}
+    </Pressable>
+  );
+}
 
 const useStyles = createStyles(({ colors }) => ({
   frame: {

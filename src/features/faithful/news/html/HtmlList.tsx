@@ -1,28 +1,32 @@
-import { TNodeRenderer, type CustomBlockRenderer } from '@native-html/render';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components';
 import { spacing, typography } from '@/theme';
 
-/** The library's own markers have a fixed width, which clips them at a large system font scale. */
-export const HtmlList: CustomBlockRenderer = ({ tnode }) => {
-  const firstNumber = Number(tnode.attributes.start) || 1;
+import type { HtmlBlock } from './parseHtml';
+
+interface HtmlListProps {
+  block: HtmlBlock;
+  renderBlock: (block: HtmlBlock) => ReactNode;
+}
+
+export function HtmlList({ block, renderBlock }: HtmlListProps) {
+  const firstNumber = Number(block.attributes.start) || 1;
 
   return (
     <View style={styles.list}>
-      {tnode.children.map((item, index) => (
+      {block.children.map((item, index) => (
         <View key={index} style={styles.item}>
           <AppText color="textAccent" style={styles.marker}>
-            {tnode.tagName === 'ol' ? `${firstNumber + index}.` : '•'}
+            {block.tagName === 'ol' ? `${firstNumber + index}.` : '•'}
           </AppText>
-          <View style={styles.content}>
-            <TNodeRenderer tnode={item} renderIndex={index} renderLength={tnode.children.length} />
-          </View>
+          <View style={styles.content}>{renderBlock(item)}</View>
         </View>
       ))}
     </View>
   );
-};
+}
 
 const styles = StyleSheet.create({
   list: { gap: spacing.xs, marginBottom: spacing.md },

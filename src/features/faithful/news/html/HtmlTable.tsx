@@ -1,33 +1,33 @@
-import {
-  TNodeChildrenRenderer,
-  useContentWidth,
-  type CustomBlockRenderer,
-  type TNode,
-} from '@native-html/render';
+import { use, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
 import { createStyles, radius, spacing } from '@/theme';
 
+import { ArticleContext } from './ArticleContext';
+import { findBlocks, type HtmlBlock } from './parseHtml';
 import { layOutTable } from './tableLayout';
 
 const MIN_COLUMN_WIDTH = 116;
 
-function listRows(node: TNode): TNode[] {
-  return node.tagName === 'tr' ? [node] : node.children.flatMap(listRows);
+interface HtmlTableProps {
+  block: HtmlBlock;
+  renderBlock: (block: HtmlBlock) => ReactNode;
 }
 
 /** Scrolls sideways when its columns would be too narrow for the text size. */
-export const HtmlTable: CustomBlockRenderer = ({ tnode }) => {
+export function HtmlTable({ block, renderBlock }: HtmlTableProps) {
   const styles = useStyles();
   const { fontScale } = useLayout();
-  const { slotRows, columnCount } = layOutTable(listRows(tnode).map((row) => row.children));
-  const columnWidth = Math.max(useContentWidth() / columnCount, MIN_COLUMN_WIDTH * fontScale);
-  const caption = tnode.children.find((child) => child.tagName === 'caption');
+  const { contentWidth } = use(ArticleContext);
+  const rows = findBlocks(block.children, 'tr');
+  const { slotRows, columnCount } = layOutTable(rows.map((row) => row.children));
+  const columnWidth = Math.max(contentWidth / columnCount, MIN_COLUMN_WIDTH * fontScale);
+  const caption = block.children.find((child) => child.tagName === 'caption');
 
   return (
     <View style={styles.table}>
-      {caption && <TNodeChildrenRenderer tnode={caption} />}
+      {caption && renderBlock(caption)}
       <ScrollView horizontal persistentScrollbar testID="horizontal-scroll" style={styles.scroll}>
         <View>
           {slotRows.map((slots, rowIndex) => (
@@ -41,7 +41,7 @@ export const HtmlTable: CustomBlockRenderer = ({ tnode }) => {
                     { width: slot.columnCount * columnWidth },
                   ]}
                 >
-                  {slot.cell && <TNodeChildrenRenderer tnode={slot.cell} />}
+                  {slot.cell && renderBlock(slot.cell)}
                 </View>
               ))}
             </View>
@@ -50,7 +50,7 @@ export const HtmlTable: CustomBlockRenderer = ({ tnode }) => {
       </ScrollView>
     </View>
   );
-};
+}
 
 const useStyles = createStyles(({ colors }) => ({
   table: { gap: spacing.sm, marginBottom: spacing.md },

@@ -4,11 +4,10 @@ import type { FileService } from '@/services/device/files';
 import { readJson, writeJson } from '@/services/storage/jsonFiles';
 import { hashText } from '@/utils/text';
 
+import { findBlocks, parseHtml } from '../html/parseHtml';
 import { getFavorite, putFavorite, useSavedStore } from './savedStore';
 
 const SAVED_DIRECTORY = 'saved-articles';
-// The server's sanitizer always writes attributes in double quotes.
-const IMAGE_SOURCE = /<img [^>]*?src="([^"]+)"/g;
 
 function getArticlePath(articleId: number): string {
   return `${SAVED_DIRECTORY}/${articleId}.json`;
@@ -19,8 +18,8 @@ export function getImagePath(articleId: number, imageUrl: string): string {
 }
 
 function listImageUrls({ imageUrl, body }: Article): string[] {
-  const bodyUrls = [...body.matchAll(IMAGE_SOURCE)].map(([, url = '']) =>
-    url.replaceAll('&amp;', '&'),
+  const bodyUrls = findBlocks(parseHtml(body), 'img').flatMap(
+    (image) => image.attributes.src ?? [],
   );
   return imageUrl ? [imageUrl, ...bodyUrls] : bodyUrls;
 }

@@ -1,0 +1,3 @@
+import { createContext } from 'react';
+
+export const ArticleContext = createContext({ articleId: 0, contentWidth: 0 });
