@@ -2,7 +2,11 @@
 import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
-const GENERATED_PATHS = ['server/openapi.json', 'src/services/api/generated/index.ts'];
+const GENERATED_PATHS = [
+  'server/openapi.json',
+  'src/services/api/generated/index.ts',
+  'src/services/api/generated/responseValidator.ts',
+];
 
 const previousContents = GENERATED_PATHS.map((path) => readFileSync(path, 'utf8'));
 execSync('npm run --silent generate:api', { stdio: 'inherit' });

@@ -23,5 +23,7 @@ void i18n.use(initReactI18next).init({
   lng: 'pl',
   fallbackLng: 'pl',
   initAsync: false,
+  // Keys are type-checked, so a missing one names an enum value that a later server has added.
+  parseMissingKeyHandler: () => '',
   interpolation: { escapeValue: false },
 });

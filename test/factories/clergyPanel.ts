@@ -1,6 +1,8 @@
 import { useSessionStore } from '@/services/session/sessionStore';
 
-import { apiMock, createList } from '../apiMock';
+import { apiMock } from '../apiMock';
+import { createPage } from './news';
+import { createClergy } from './parishes';
 
 export const SESSION = { token: 'session-token', clergyId: 7, expiresAt: '2099-01-01T00:00:00Z' };
 
@@ -27,25 +29,41 @@ export function createRetreat(overrides) {
 }
 
 export function createContact(overrides) {
-  return {
+  return createClergy({
     id: 2,
     name: 'Łukasz Żak',
-    role: 'priest',
-    title: 'proboszcz',
     parishName: 'Parafia Trójcy',
     parishTown: 'Zamość',
     phone: '600 100 200',
     email: 'zak@example.org',
     ...overrides,
+  });
+}
+
+export function createProfile(overrides) {
+  return {
+    clergyId: 7,
+    login: 'm.zawilski',
+    name: 'Marek Zawilski',
+    parishId: 1,
+    canEditParish: false,
+    ...overrides,
   };
 }
 
 export function createCashPage(items, nextCursor = null) {
-  return { ...createList(items), balance: 124050, nextCursor };
+  const entries = items.map((item) => ({ ...item, currency: 'PLN' }));
+  return { ...createPage(entries, nextCursor), balance: 124050, currency: 'PLN' };
 }
 
 export function createTemplate(date) {
-  return { date, title: 'IV Niedziela zwykła', subtitle: 'Ogłoszenia', body: `Szablon ${date}` };
+  return {
+    date,
+    title: 'IV Niedziela zwykła',
+    subtitle: 'Ogłoszenia',
+    body: `Szablon ${date}`,
+    publishedBody: null,
+  };
 }
 
 /** Answers every route of the panel. */
@@ -67,7 +85,7 @@ export function mockPanelApi() {
         publishedAt,
         fileUrl: '/formation/3/file',
       },
-    ],
+    ].map((item) => ({ description: null, place: null, fileUrl: null, ...item })),
     '/name-days': [
       createContact({ date: '2027-02-03' }),
       createContact({ id: 3, name: 'Paweł Nowak', date: '2027-02-06', phone: null }),
@@ -77,12 +95,12 @@ export function mockPanelApi() {
       { id: 1, title: 'Sprawozdanie', dueDate: '2027-01-31', state: 'overdue' },
       { id: 2, title: 'Wykaz', dueDate: '2027-02-15', state: 'due' },
       { id: 3, title: 'Odpisy', dueDate: '2027-01-10', state: 'done' },
-    ],
+    ].map((item) => ({ description: null, ...item })),
     '/retreats': [createRetreat()],
   };
   for (const [path, items] of Object.entries(lists))
-    apiMock.onGet(path).reply(200, createList(items));
-  apiMock.onGet('/me').reply(200, { clergyId: 7, name: 'Marek Zawilski' });
+    apiMock.onGet(path).reply(200, createPage(items));
+  apiMock.onGet('/me').reply(200, createProfile());
   apiMock
     .onGet('/cash')
     .reply(

@@ -76,7 +76,7 @@ export function createBundle({
     revision: '1',
     ...dayOverrides,
   };
-  return { day, formularies, saints, reflections, lectioPrompts };
+  return { day, holyDay: null, formularies, saints, reflections, lectioPrompts };
 }
 
 /** Serves `bundles` at /days and /day-bundles. Later changes to the array are served too. */

@@ -1,5 +1,5 @@
 import { apiMock } from '../apiMock';
-import { createTemplate, setSession } from './clergyPanel';
+import { createProfile, createTemplate, setSession } from './clergyPanel';
 import { createParish } from './parishes';
 
 export function createDayTime(overrides) {
@@ -28,9 +28,7 @@ export function createDayHours(overrides) {
 /** Signs in a priest who may edit parish 1, and answers the editor's reads. */
 export function mockEditorApi({ announcements = [], intentions = [], days = [] } = {}) {
   setSession();
-  apiMock
-    .onGet('/me')
-    .reply(200, { clergyId: 7, name: 'Marek Zawilski', parishId: 1, canEditParish: true });
+  apiMock.onGet('/me').reply(200, createProfile({ canEditParish: true }));
   apiMock
     .onGet('/parishes/1/editable-content')
     .reply(200, { parish: createParish(), announcements, intentions, days });

@@ -1,5 +1,6 @@
 import type {
   Clergy,
+  Intention,
   MassOccurrence,
   MassOccurrenceList,
   Parish,
@@ -60,6 +61,10 @@ export function createSchedule(
     updatedAt: '2027-02-01T08:00:00Z',
     ...overrides,
   };
+}
+
+export function createIntention(fields: Omit<Intention, 'parishId' | 'dateTime'>): Intention {
+  return { parishId: 1, dateTime: `${fields.date}T${fields.time}:00+01:00`, ...fields };
 }
 
 export function createStream(overrides?: Partial<Stream>): Stream {

@@ -2,28 +2,29 @@ import { useQuery } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { AppText, QueryList } from '@/components';
-import { sendRequest } from '@/services/api/client';
+import { listParishes } from '@/services/api/generated';
 import { createPublicQuery } from '@/services/api/publicQuery';
 import { apiMock, createList } from '@test/apiMock';
+import { createParish } from '@test/factories/parishes';
 import { renderScreen } from '@test/renderScreen';
 
 function TownList() {
-  const query = useQuery(
-    createPublicQuery(['towns'], (options) => sendRequest({ url: '/towns' }, options)),
-  );
+  const query = useQuery(createPublicQuery(['parishes'], listParishes));
   return (
     <QueryList
       query={query}
       items={query.data?.items}
-      getKey={(town) => town}
-      renderItem={(town) => <AppText>{town}</AppText>}
+      getKey={(parish) => parish.id}
+      renderItem={(parish) => <AppText>{parish.town}</AppText>}
       empty={{ title: 'No towns' }}
     />
   );
 }
 
 async function createServicesWithCachedList() {
-  apiMock.onGet('/towns').reply(200, createList(['Narol']), { etag: '"1"' });
+  apiMock
+    .onGet('/parishes')
+    .reply(200, createList([createParish({ town: 'Narol' })]), { etag: '"1"' });
   const { services, unmount } = await renderScreen(TownList);
   await waitFor(() => expect(services.files.contents.size).toBe(1));
   await unmount();
@@ -32,14 +33,14 @@ async function createServicesWithCachedList() {
 }
 
 test('shows a skeleton while loading', async () => {
-  apiMock.onGet('/towns').reply(() => new Promise(() => {}));
+  apiMock.onGet('/parishes').reply(() => new Promise(() => {}));
   await renderScreen(TownList);
 
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
 
 test('shows the empty state for an empty list', async () => {
-  apiMock.onGet('/towns').reply(200, createList([]));
+  apiMock.onGet('/parishes').reply(200, createList([]));
   await renderScreen(TownList);
 
   expect(await screen.findByText('No towns')).toBeOnTheScreen();
@@ -47,10 +48,10 @@ test('shows the empty state for an empty list', async () => {
 
 test('Retry loads the list after a timeout', async () => {
   apiMock
-    .onGet('/towns')
+    .onGet('/parishes')
     .timeoutOnce()
-    .onGet('/towns')
-    .reply(200, createList(['Narol']));
+    .onGet('/parishes')
+    .reply(200, createList([createParish({ town: 'Narol' })]));
   await renderScreen(TownList);
   await screen.findByText('No connection');
 
@@ -62,9 +63,10 @@ test('Retry loads the list after a timeout', async () => {
 test.each([
   ['a 500', 500, {}],
   ["a captive portal's page", 200, '<html>Log in</html>'],
+  ["a proxy's JSON", 200, { items: [{}] }],
 ])('keeps the cached list with its stamp after %s', async (_, status, body) => {
   const services = await createServicesWithCachedList();
-  apiMock.onGet('/towns').reply(status, body);
+  apiMock.onGet('/parishes').reply(status, body);
 
   await renderScreen(TownList, { services });
 
@@ -74,7 +76,7 @@ test.each([
 
 test('revalidates a cached list with its ETag', async () => {
   const services = await createServicesWithCachedList();
-  apiMock.onGet('/towns').reply(304);
+  apiMock.onGet('/parishes').reply(304);
 
   await renderScreen(TownList, { services });
 
@@ -85,7 +87,7 @@ test('revalidates a cached list with its ETag', async () => {
 test('ignores a corrupt cache file', async () => {
   const services = await createServicesWithCachedList();
   for (const path of services.files.contents.keys()) services.files.contents.set(path, '{"sta');
-  apiMock.onGet('/towns').reply(200, createList(['Susiec']));
+  apiMock.onGet('/parishes').reply(200, createList([createParish({ town: 'Susiec' })]));
 
   await renderScreen(TownList, { services });
 
@@ -95,8 +97,8 @@ test('ignores a corrupt cache file', async () => {
 test('ignores a cache file that is valid JSON of the wrong shape', async () => {
   const services = await createServicesWithCachedList();
   const { contents } = services.files;
-  contents.forEach((text, path) => contents.set(path, text.replace('["Narol"]', '[{}]')));
-  apiMock.onGet('/towns').networkError();
+  contents.forEach((text, path) => contents.set(path, text.replace('"Narol"', '{}')));
+  apiMock.onGet('/parishes').networkError();
 
   await renderScreen(TownList, { services });
 

@@ -1,5 +1,7 @@
 import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
+import { isValidResponse } from './responseValidation';
+
 export const REQUEST_TIMEOUT_MS = 10_000;
 
 export const apiClient = axios.create({
@@ -8,12 +10,13 @@ export const apiClient = axios.create({
   paramsSerializer: { indexes: null },
 });
 
-// A captive portal answers any request with its own HTML page and status 200.
+// A captive portal or a proxy can answer any request with its own content and status 200.
 apiClient.interceptors.response.use((response) => {
-  if (response.status === 200 && typeof response.data !== 'object') {
-    throw new AxiosError(`Response to ${response.config.url} is not JSON.`, AxiosError.ERR_NETWORK);
-  }
-  return response;
+  if (isValidResponse(response)) return response;
+  throw new AxiosError(
+    `Response to ${response.config.url} does not match the API's schema.`,
+    AxiosError.ERR_BAD_RESPONSE,
+  );
 });
 
 /** The transport of the generated client. */

@@ -124,3 +124,13 @@ test('the purge removes past days with their recordings', async () => {
   expect(await findAudioUri(files, '/media/2027-03-03.mp3')).toMatch(/^https:/);
   expect(await findAudioUri(files, '/media/2027-03-04.mp3')).toMatch(/^file:/);
 });
+
+test('a response of the wrong shape leaves the stored day whole', async () => {
+  await downloadText();
+  bundles[3] = { day: { ...bundles[3].day, revision: '2' } };
+
+  await downloadText();
+
+  expect(useDownloadStore.getState().status).toBe('failed');
+  expect((await readDay(files, '2027-02-06')).bundle.formularies).toHaveLength(1);
+});

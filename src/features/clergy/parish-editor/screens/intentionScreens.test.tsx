@@ -5,6 +5,7 @@ import { saveDraft, useDraftStore } from '@/features/clergy/drafts/draftStore';
 import { apiMock } from '@test/apiMock';
 import { setNow } from '@test/clock';
 import { listPutBodies, mockEditorApi } from '@test/factories/parishEditor';
+import { createIntention } from '@test/factories/parishes';
 import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
 
@@ -16,7 +17,7 @@ jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 const PASTED_TEXT = '8 lutego\r\n18,00 + Ewę\r\n9.00 Za parafian';
 const REJECTED_LINE = { number: 2, text: '18,00 + Ewę', code: 'unrecognized' };
-const INTENTION = { id: 5, parishId: 1, date: '2027-02-08', time: '07:00', text: 'Za Ewę' };
+const INTENTION = createIntention({ id: 5, date: '2027-02-08', time: '07:00', text: 'Za Ewę' });
 
 const getDraftText = () => useDraftStore.getState().drafts['7/intentions']?.text;
 

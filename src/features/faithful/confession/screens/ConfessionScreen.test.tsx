@@ -17,7 +17,7 @@ const STEPS = [
     questions: ['Czy kłamię?', 'Czy obmawiam?'],
   },
   { id: 3, stage: 'practical', heading: 'Żal', questions: ['Przeproś.'] },
-];
+].map((step, order) => ({ order, commandmentNumber: null, ...step }));
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const tickQuestion = () => fireEvent.press(screen.getByRole('checkbox', { name: 'Czy kłamię?' }));

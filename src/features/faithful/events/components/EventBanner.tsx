@@ -18,7 +18,7 @@ const TYPE_ARTWORK: Record<EventType, { icon: IconName; palette: PaletteName }> 
 
 export function EventBanner({ event }: { event: DatedEvent }) {
   const { t } = useTranslation();
-  const artwork = TYPE_ARTWORK[event.type];
+  const artwork = TYPE_ARTWORK[event.type] ?? TYPE_ARTWORK.other;
 
   return (
     <GradientSurface style={styles.banner}>

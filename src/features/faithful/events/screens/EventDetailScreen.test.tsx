@@ -49,3 +49,9 @@ test.each([
 
   expect(openURL).toHaveBeenCalledWith(expect.stringContaining(expectedDestination));
 });
+
+test("an event of a later server's type opens", async () => {
+  await openEvent({ type: 'concert' });
+
+  expect(screen.getByText('Rekolekcje dla małżeństw')).toBeOnTheScreen();
+});

@@ -78,7 +78,7 @@ test.each([
   [false, 'Hours not confirmed'],
 ])('a linked feast with isConfirmed=%s says "%s"', async (isConfirmed, label) => {
   const date = '2028-01-06';
-  const feasts = [{ date, name: 'Objawienie Pańskie' }];
+  const feasts = [{ date, name: 'Objawienie Pańskie', isObligation: true }];
   mockParishApi({
     schedule: createSchedule([createMass({ date, isConfirmed })], { feasts, endDate: date }),
   });

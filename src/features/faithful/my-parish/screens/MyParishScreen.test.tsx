@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setMyParishId } from '@/features/faithful/parishes';
 import { setNow } from '@test/clock';
+import { createIntention } from '@test/factories/parishes';
 import { mockParishApi } from '@test/factories/parishesApi';
 import { renderScreen } from '@test/renderScreen';
 
@@ -11,7 +12,7 @@ const INTENTIONS = [
   { id: 1, date: '2027-02-01', time: '07:00', text: 'Za Annę' },
   { id: 2, date: '2027-02-03', time: '07:00', text: 'Za Jana' },
   { id: 3, date: '2027-02-08', time: '07:00', text: 'Za Zofię' },
-];
+].map(createIntention);
 
 async function openSection(name, responses) {
   setNow('2027-02-03T15:20:00Z');
@@ -61,7 +62,7 @@ test('next week is reachable', async () => {
 
 test('shows the announcements', async () => {
   await openSection('Announcements', {
-    announcements: [{ id: 1, weekOf: '2027-01-31', body: 'Zapraszamy na nowennę.' }],
+    announcements: [{ id: 1, parishId: 1, weekOf: '2027-01-31', body: 'Zapraszamy na nowennę.' }],
   });
 
   expect(await screen.findByText('Zapraszamy na nowennę.')).toBeOnTheScreen();

@@ -99,3 +99,18 @@ test('a correction reaches the saved copy', async () => {
     expect((await readSavedArticle(services.files, 7)).body).toBe('<p>Poprawka</p>'),
   );
 });
+
+test('a response of the wrong shape leaves the saved copy whole', async () => {
+  apiMock.onGet('/articles/7').reply(200, { id: 7 });
+  const { services } = await openSavedArticle();
+
+  await screen.findByText(/^Last updated:/);
+
+  expect((await readSavedArticle(services.files, 7)).body).toBe('<p>Drodzy Bracia!</p>');
+});
+
+test("a later server's category leaves its label out", async () => {
+  await openArticle({ category: 'interview' });
+
+  expect(screen.queryByText(/interview/)).toBeNull();
+});

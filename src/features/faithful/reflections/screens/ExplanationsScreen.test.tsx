@@ -9,11 +9,13 @@ import { ExplanationsScreen } from './ExplanationsScreen';
 beforeEach(() => {
   apiMock.onGet('/explanations').reply(
     200,
-    createList([
-      { id: 2, title: 'Komar', passageRef: 'Mt 23, 24', body: 'Połykacie wielbłąda.' },
-      { id: 1, title: 'Wielbłąd', passageRef: 'Mk 10, 25', body: 'Przesada.' },
-      { id: 3, title: 'Figa', passageRef: 'Mk 11, 12', body: 'Znak.' },
-    ]),
+    createList(
+      [
+        { id: 2, title: 'Komar', passageRef: 'Mt 23, 24', body: 'Połykacie wielbłąda.' },
+        { id: 1, title: 'Wielbłąd', passageRef: 'Mk 10, 25', body: 'Przesada.' },
+        { id: 3, title: 'Figa', passageRef: 'Mk 11, 12', body: 'Znak.' },
+      ].map((item) => ({ ...item, updatedAt: '2027-02-01T08:00:00Z' })),
+    ),
   );
 });
 

@@ -10,6 +10,7 @@ function renderBaptism(documents) {
   const guide = {
     id: 'baptism',
     name: 'Chrzest',
+    summary: 'Pierwszy sakrament',
     preparation: 'Katecheza',
     contact: 'Kancelaria',
     documents,

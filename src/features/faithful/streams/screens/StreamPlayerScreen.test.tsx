@@ -4,7 +4,7 @@ import { BackHandler } from 'react-native';
 
 import { setNow } from '@test/clock';
 import { createBundle, createFormulary, createSection, mockBundles } from '@test/factories/liturgy';
-import { createMass, createParish, createStream } from '@test/factories/parishes';
+import { createIntention, createMass, createParish, createStream } from '@test/factories/parishes';
 import { mockParishApi } from '@test/factories/parishesApi';
 import { renderScreen } from '@test/renderScreen';
 
@@ -17,7 +17,7 @@ const PARISHES = [createParish({ streamUrl: STREAM_URL, sickCallPhone: '84 001 0
 const INTENTIONS = [
   { id: 1, date: '2027-02-03', time: '18:00', text: 'Za Annę' },
   { id: 2, date: '2027-02-03', time: '20:00', text: 'Za Jana' },
-];
+].map(createIntention);
 
 async function renderPlayer(now = '2027-02-03T19:10:00Z') {
   setNow(now);
