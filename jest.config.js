@@ -7,7 +7,6 @@ const ESM_PACKAGES = [
   'standard-navigation',
   '@rnmapbox',
   '@gorhom',
-  '@shopify/flash-list',
   '@formatjs',
   '@phosphor-icons',
 ];

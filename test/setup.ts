@@ -26,10 +26,6 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-// FlashList measures native views, which Jest lacks. FlatList takes the same props.
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('react-native').FlatList,
-}));
 // Testing Library would count a hidden icon's glyph as part of its control's name.
 jest.mock('@expo/vector-icons/createIconSet', () => () => () => null);
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(() => [{ languageCode: 'en' }]) }));

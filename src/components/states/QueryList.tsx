@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -15,8 +14,6 @@ interface QueryListProps<Item> extends QueryStateProps<unknown> {
   items: readonly Item[] | undefined;
   getKey: (item: Item) => string | number;
   renderItem: (item: Item, index: number) => ReactElement;
-  /** Separates the recycling pools of a list with several row layouts. */
-  getItemType?: (item: Item, index: number) => string;
   empty: StateViewProps;
   /** Scrolls with the list, and stays mounted in every state. */
   header?: ReactNode;
@@ -29,7 +26,6 @@ export function QueryList<Item>({
   items,
   getKey,
   renderItem,
-  getItemType,
   empty,
   header,
   footer,
@@ -44,11 +40,10 @@ export function QueryList<Item>({
   const hasData = data !== undefined;
 
   return (
-    <FlashList
+    <FlatList
       data={hasData ? items : []}
       keyExtractor={(item) => String(getKey(item))}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
-      getItemType={getItemType}
       ListHeaderComponent={
         <View style={styles.header}>
           {hasData && <CachedBanner query={query} />}
@@ -61,8 +56,10 @@ export function QueryList<Item>({
       ListFooterComponent={<>{hasData && footer}</>}
       onEndReached={onEndReached}
       refreshControl={refreshControl}
-      // Filtering must not scroll the list to follow a row that was visible before.
-      maintainVisibleContentPosition={{ disabled: true }}
+      // A search keystroke re-renders every mounted row, which by default is 21 screens of them.
+      windowSize={5}
+      // Android's clipping detaches the header, and its search field then loses the focus.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       // Android draws edge to edge, so an open keyboard would cover the last rows.

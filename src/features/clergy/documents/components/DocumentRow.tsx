@@ -18,9 +18,7 @@ export function DocumentRow({ title, fileUrl, label = title, subtitle }: Documen
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
-  const { mutate: openDocument, isPending, variables } = useOpenDocumentMutation();
-  // The list may recycle this row for another document during a download.
-  const isDownloading = isPending && variables.fileUrl === fileUrl;
+  const { mutate: openDocument, isPending: isDownloading } = useOpenDocumentMutation();
   const statusIcon = isDownloading ? (
     <ActivityIndicator aria-hidden color={colors.textPrimary} />
   ) : (

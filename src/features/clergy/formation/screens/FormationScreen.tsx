@@ -34,7 +34,6 @@ export function FormationScreen() {
         }
         items={selectFormationItems(formationQuery.data?.items ?? [], kind, today)}
         getKey={(item) => item.id}
-        getItemType={(item) => item.kind}
         renderItem={(item) =>
           item.startsAt ? (
             <MeetingCard meeting={item} startsAt={item.startsAt} />

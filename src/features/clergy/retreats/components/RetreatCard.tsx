@@ -36,8 +36,7 @@ export function RetreatCard({ retreat }: { retreat: Retreat }) {
           message={t('clergy.retreats.waitlistPosition', { position: retreat.waitlistPosition })}
         />
       )}
-      {/* The key resets the button's state when the list recycles this card. */}
-      {retreat.isOpen && <RegistrationButton key={retreat.id} retreat={retreat} />}
+      {retreat.isOpen && <RegistrationButton retreat={retreat} />}
     </SurfaceCard>
   );
 }

@@ -31,7 +31,6 @@ export function ClergyDirectoryScreen() {
         query={query}
         items={clergy}
         getKey={(person) => person.id}
-        getItemType={(person) => person.role}
         renderItem={(person, index) => (
           <View style={styles.item}>
             {person.role !== clergy[index - 1]?.role && (

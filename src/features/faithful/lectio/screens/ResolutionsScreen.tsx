@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
 import {
   AppText,
@@ -22,7 +22,7 @@ export function ResolutionsScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('prayer.lectio.history.title')} />
-      <FlashList
+      <FlatList
         data={resolutions}
         keyExtractor={({ date }) => date}
         renderItem={({ item }) => (

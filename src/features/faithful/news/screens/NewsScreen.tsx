@@ -38,7 +38,6 @@ export function NewsScreen() {
         query={query}
         items={query.data}
         getKey={(article) => article.id}
-        getItemType={(_, index) => (index === 0 ? 'featured' : 'regular')}
         renderItem={(article, index) =>
           index === 0 ? (
             <FeaturedArticleCard article={article} />

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
   IconButton,
@@ -26,7 +25,7 @@ export function SavedArticlesScreen({ navigation }: RootScreenProps<'SavedArticl
     <Screen>
       <ScreenHeader title={t('common.more.saved')} />
       {favorites.length > 0 ? (
-        <FlashList
+        <FlatList
           data={favorites}
           keyExtractor={(favorite) => String(favorite.articleId)}
           renderItem={({ item }) => (
@@ -45,7 +44,6 @@ export function SavedArticlesScreen({ navigation }: RootScreenProps<'SavedArticl
               />
             </View>
           )}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom }}
         />
       ) : (

@@ -59,7 +59,6 @@ export function StreamsScreen() {
         query={query}
         items={query.data}
         getKey={(stream) => stream.parishId}
-        getItemType={(stream) => (stream.streamLiveNow ? 'live' : 'scheduled')}
         renderItem={(stream) => (
           <StreamItem stream={stream} isFirstScheduled={stream === firstScheduled} />
         )}
