@@ -31,6 +31,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    './plugins/withStoreBackup',
     '@rnmapbox/maps',
     [
       'expo-audio',
@@ -55,7 +56,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 180, backgroundColor: BRAND_COLOR },

@@ -40,3 +40,15 @@ test('Android declares only location, playback, network and vibration', () => {
 test('audio is the only background mode on iOS', () => {
   expect(nativeConfig.ios.infoPlist.UIBackgroundModes).toEqual(['audio']);
 });
+
+test('iCloud backs up the stores', () => {
+  expect(nativeConfig.ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+});
+
+test("Android uses the app's own backup rules", () => {
+  expect(nativeConfig.android.manifest.manifest.application[0].$).toMatchObject({
+    'android:allowBackup': 'true',
+    'android:fullBackupContent': '@xml/backup_rules',
+    'android:dataExtractionRules': '@xml/data_extraction_rules',
+  });
+});

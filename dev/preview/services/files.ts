@@ -34,8 +34,8 @@ export const browserFileService: FileService = {
     const response = await fetch(url, { ...options, cache: 'no-store' });
     if (!response.ok) throw new Error(`GET ${url} returned ${response.status}.`);
     const content = await response.blob();
-    if (content.size === 0 || content.type.startsWith('text/html'))
-      throw new Error(`Response to "${url}" is empty or HTML.`);
+    if (content.size === 0 || /html|json/.test(content.type))
+      throw new Error(`Response to "${url}" is empty, HTML or JSON.`);
     await writeFile(path, content);
   },
 

@@ -1,42 +1,11 @@
 import { File, Paths } from 'expo-file-system';
 
+import { contents } from '@test/mocks/expoFileSystem';
+
 import { StorageFullError } from './errors';
 import { fileService } from './files';
 
-const mockContents = new Map();
-
-jest.mock('expo-file-system', () => ({
-  Paths: { document: 'document', cache: 'cache' },
-  FileMode: { ReadOnly: 'r' },
-  File: class {
-    static downloadFileAsync = jest.fn();
-    parentDirectory = { create: jest.fn() };
-
-    constructor(...segments) {
-      this.uri = segments.join('/');
-    }
-    get exists() {
-      return mockContents.has(this.uri);
-    }
-    delete() {
-      mockContents.delete(this.uri);
-    }
-    open() {
-      const bytes = Buffer.from(mockContents.get(this.uri));
-      return { readBytes: async (length) => bytes.subarray(0, length), close: jest.fn() };
-    }
-    async text() {
-      return mockContents.get(this.uri);
-    }
-    async write(text) {
-      mockContents.set(this.uri, text);
-    }
-    async move(target) {
-      await target.write(await this.text());
-      this.delete();
-    }
-  },
-}));
+jest.mock('expo-file-system', () => jest.requireActual('@test/mocks/expoFileSystem'));
 
 function mockInterruptedDownload() {
   File.downloadFileAsync.mockImplementation(async (_, file) => {
@@ -45,15 +14,16 @@ function mockInterruptedDownload() {
   });
 }
 
-function startPendingDownload() {
+async function startPendingDownload(options) {
   jest.useFakeTimers();
   File.downloadFileAsync.mockReturnValue(new Promise(() => {}));
-  void fileService.downloadFile('https://api.test/a.mp3', 'a.mp3');
+  void fileService.downloadFile('https://api.test/a.mp3', 'a.mp3', options);
+  await jest.advanceTimersByTimeAsync(0);
   return File.downloadFileAsync.mock.lastCall[2];
 }
 
 beforeEach(() => {
-  mockContents.clear();
+  contents.clear();
   Paths.availableDiskSpace = 1e9;
 });
 
@@ -69,7 +39,7 @@ test('an interrupted download keeps the previous file and leaves no partial one'
 
   await expect(fileService.downloadFile('https://api.test/a.mp3', 'a.mp3')).rejects.toThrow();
 
-  expect([...mockContents]).toEqual([['document/a.mp3', 'complete']]);
+  expect([...contents]).toEqual([['document/a.mp3', 'complete']]);
 });
 
 test('a failure on a full disk is a StorageFullError', async () => {
@@ -81,16 +51,16 @@ test('a failure on a full disk is a StorageFullError', async () => {
   );
 });
 
-test('a download that stalls for 10 s is aborted', () => {
-  const { signal } = startPendingDownload();
+test('a download that stalls for 10 s is aborted', async () => {
+  const { signal } = await startPendingDownload();
 
   jest.advanceTimersByTime(10_000);
 
   expect(signal.aborted).toBe(true);
 });
 
-test('a slow download continues while bytes arrive', () => {
-  const { signal, onProgress } = startPendingDownload();
+test('a slow download continues while bytes arrive', async () => {
+  const { signal, onProgress } = await startPendingDownload();
 
   jest.advanceTimersByTime(9_000);
   onProgress();
@@ -104,18 +74,36 @@ test('a completed download is stored', async () => {
 
   await fileService.downloadFile('https://api.test/a.pdf', 'a.pdf');
 
-  expect([...mockContents]).toEqual([['document/a.pdf', '%PDF-1.7']]);
+  expect([...contents]).toEqual([['document/a.pdf', '%PDF-1.7']]);
 });
 
-test.each(['<!DOCTYPE html>', '\ufeff\r\n <html>', ''])(
+test.each(['<!DOCTYPE html>', '\ufeff\r\n <html>', '', '{"captive":true}', 'null'])(
   'a download of %j is rejected and not stored',
   async (body) => {
     File.downloadFileAsync.mockImplementation((_, file) => file.write(body));
 
     await expect(fileService.downloadFile('https://api.test/a.mp3', 'a.mp3')).rejects.toThrow(
-      'is empty or HTML',
+      'is empty, HTML or JSON',
     );
 
-    expect(mockContents.size).toBe(0);
+    expect(contents.size).toBe(0);
   },
 );
+
+test('cancelling aborts a running download', async () => {
+  const controller = new AbortController();
+  const { signal } = await startPendingDownload({ signal: controller.signal });
+
+  controller.abort();
+
+  expect(signal.aborted).toBe(true);
+});
+
+test('a download that was cancelled before its start is aborted', async () => {
+  const controller = new AbortController();
+  controller.abort();
+
+  const { signal } = await startPendingDownload({ signal: controller.signal });
+
+  expect(signal.aborted).toBe(true);
+});

@@ -2,11 +2,11 @@ import type { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import type { ClergySession } from '@/services/api/generated';
+import { PRIVATE_FILE_DIRECTORY } from '@/services/device/cacheDirectories';
 import type { DeviceServices } from '@/services/device/DeviceServicesContext';
 
 export const SESSION_STORAGE_KEY = 'clergySession';
 export const PRIVATE_QUERY_KEY = 'private';
-export const PRIVATE_FILE_DIRECTORY = 'clergy-documents';
 
 export interface SessionResources extends Pick<DeviceServices, 'files' | 'secureStorage'> {
   queryClient: QueryClient;

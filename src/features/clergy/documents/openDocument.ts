@@ -1,11 +1,11 @@
 import { resolveApiUrl } from '@/services/api/apiUrl';
+import { PRIVATE_FILE_DIRECTORY } from '@/services/device/cacheDirectories';
 import type { DeviceServices } from '@/services/device/DeviceServicesContext';
 import {
   createAuthHeaders,
   isCurrentSession,
   requireSession,
 } from '@/services/session/privateRequests';
-import { PRIVATE_FILE_DIRECTORY } from '@/services/session/sessionStore';
 import { foldText, hashText } from '@/utils/text';
 
 const MAX_FILE_NAME_LENGTH = 80;

@@ -1,13 +1,13 @@
 /** The single store of day bundles: one JSON file per date, and one file per recording. */
 import { resolveApiUrl } from '@/services/api/apiUrl';
 import type { DayBundle } from '@/services/api/generated';
+import { AUDIO_DIRECTORY } from '@/services/device/cacheDirectories';
 import type { FileService } from '@/services/device/files';
 import { readJson, writeJson } from '@/services/storage/jsonFiles';
 import { hashText } from '@/utils/text';
 
 export const ROOT_DIRECTORY = 'liturgy';
 export const DAY_DIRECTORY = `${ROOT_DIRECTORY}/days`;
-export const AUDIO_DIRECTORY = `${ROOT_DIRECTORY}/audio`;
 
 export interface StoredDay {
   bundle: DayBundle;

@@ -6,7 +6,7 @@ import { apiMock } from '@test/apiMock';
 import { createBundle, createFormulary, mockBundles } from '@test/factories/liturgy';
 import { createFakeFileService } from '@test/fakes/files';
 
-import { findAudioUri, listStoredDates, purgePastDays, readDay } from './dayFiles';
+import { findAudioUri, getAudioPath, listStoredDates, purgePastDays, readDay } from './dayFiles';
 import { refreshCorrectedDays } from './daySync';
 import { cancelDownload, startDownload, useDownloadStore } from './downloadStore';
 
@@ -133,4 +133,26 @@ test('a response of the wrong shape leaves the stored day whole', async () => {
 
   expect(useDownloadStore.getState().status).toBe('failed');
   expect((await readDay(files, '2027-02-06')).bundle.formularies).toHaveLength(1);
+});
+
+describe('a recording that the system has evicted', () => {
+  const audioUrl = '/media/2027-02-05.mp3';
+
+  beforeEach(async () => {
+    await downloadWithAudio();
+    files.contents.delete(getAudioPath(audioUrl));
+    files.downloadFile.mockClear();
+  });
+
+  test('is streamed', async () => {
+    expect(await findAudioUri(files, audioUrl)).toBe('https://api.test/media/2027-02-05.mp3');
+  });
+
+  test('is the only one that the next download fetches', async () => {
+    await downloadWithAudio();
+
+    expect(files.downloadFile.mock.calls.map(([url]) => url)).toEqual([
+      'https://api.test/media/2027-02-05.mp3',
+    ]);
+  });
 });

@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { AUDIO_DIRECTORY } from '@/services/device/cacheDirectories';
 import type { FileService } from '@/services/device/files';
 
-import { AUDIO_DIRECTORY, DAY_DIRECTORY, listStoredDates, ROOT_DIRECTORY } from '../dayFiles';
+import { DAY_DIRECTORY, listStoredDates, ROOT_DIRECTORY } from '../dayFiles';
 import { cancelDownload } from '../downloadStore';
 import { DAY_REVALIDATION_KEY, DOWNLOAD_SUMMARY_KEY, STORED_DAY_KEY } from '../queryKeys';
 import { useDayStore } from './useDayStore';
@@ -38,6 +39,8 @@ export function useClearDownloads() {
   return useMutation({
     mutationFn: async () => {
       cancelDownload();
+      // Recordings are under another system directory than the days.
+      await files.deleteDirectory(AUDIO_DIRECTORY);
       await files.deleteDirectory(ROOT_DIRECTORY);
       // A day that is on screen stays in memory until the next launch.
       queryClient.removeQueries({ queryKey: [STORED_DAY_KEY], type: 'inactive' });
