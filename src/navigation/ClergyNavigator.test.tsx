@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useSessionLifecycle } from '@/services/session/useSessionLifecycle';
 import { apiMock } from '@test/apiMock';
@@ -136,7 +136,7 @@ test('without a connection, Retry replaces the loaded balance', async () => {
   expect(screen.queryByText(/zł/)).toBeNull();
 });
 
-test('an offline sign-out removes the token, private queries and documents', async () => {
+test('an offline sign-out removes the session, private queries and documents', async () => {
   apiMock.onPost('/auth/logout').networkError();
   const { services, queryClient } = await launchApp(SESSION);
   await pressButton('Certificates');
@@ -149,7 +149,7 @@ test('an offline sign-out removes the token, private queries and documents', asy
   await pressButton('Yes, sign out');
 
   await screen.findByLabelText('Password');
-  expect(services.secureStorage.items.size).toBe(0);
+  expect([...services.secureStorage.items.keys()]).toEqual(['tokenToRevoke']);
   expect(services.files.contents.size).toBe(0);
   expect(queryClient.getQueryCache().getAll()).toHaveLength(0);
 });
@@ -163,6 +163,40 @@ test('sign-out revokes the token on the server', async () => {
   expect(apiMock.history.post).toMatchObject([
     { url: '/auth/logout', headers: { Authorization: 'Bearer session-token' } },
   ]);
+});
+
+describe('after an offline sign-out', () => {
+  let view;
+
+  beforeEach(async () => {
+    apiMock.onPost('/auth/logout').networkError();
+    view = await launchApp(SESSION);
+    await pressButton('Sign out');
+    await act(() => onlineManager.setOnline(false));
+    await pressButton('Yes, sign out');
+    await screen.findByLabelText('Password');
+    apiMock.resetHistory();
+  });
+
+  test.each([204, 401])('reconnecting sends the token, and a %i deletes it', async (status) => {
+    apiMock.onPost('/auth/logout').reply(status);
+
+    await act(() => onlineManager.setOnline(true));
+
+    await waitFor(() => expect(view.services.secureStorage.items.size).toBe(0));
+    expect(apiMock.history.post[0].headers.Authorization).toBe('Bearer session-token');
+  });
+
+  test('a relaunch stays signed out, and keeps the token after a failed attempt', async () => {
+    await view.unmount();
+    onlineManager.setOnline(true);
+
+    await renderScreen(ClergyArea, { services: view.services });
+
+    expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+    expect(apiMock.history.post).toHaveLength(1);
+    expect(view.services.secureStorage.items.get('tokenToRevoke')).toBe('session-token');
+  });
 });
 
 test('browsing all nine tiles writes nothing to the phone', async () => {

@@ -17,7 +17,7 @@ export function isCurrentSession(session: ClergySession): boolean {
   return useSessionStore.getState().session?.token === session.token;
 }
 
-export function createAuthHeaders({ token }: ClergySession): Record<string, string> {
+export function createAuthHeaders({ token }: { token: string }): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
 }
 

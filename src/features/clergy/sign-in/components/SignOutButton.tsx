@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, LabeledButton, showErrorToast } from '@/components';
-import { revokeSession } from '@/services/api/generated';
-import { createAuthHeaders } from '@/services/session/privateRequests';
+import { revokeToken } from '@/services/session/revocation';
 import { endSession, useSessionStore } from '@/services/session/sessionStore';
 import { useSessionResources } from '@/services/session/useSessionResources';
 
@@ -16,8 +15,7 @@ export function SignOutButton() {
     // The sheet can receive a second tap while it closes.
     const { session } = useSessionStore.getState();
     if (!session) return;
-    // Without a connection the server's session stays until it expires, but its token is gone.
-    revokeSession({ headers: createAuthHeaders(session) }).catch(() => undefined);
+    revokeToken(resources.secureStorage, session.token).catch(console.warn);
     endSession(resources, { hasExpired: false }).catch(() =>
       showErrorToast(t('clergy.signOut.failed')),
     );
