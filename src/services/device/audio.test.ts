@@ -64,6 +64,13 @@ test('a playback error is reported as a failure', () => {
   expect(onStatus.mock.lastCall[0].hasFailed).toBe(true);
 });
 
+test('a failure outlasts the idle status that follows it on Android', () => {
+  emitStatus({ error: 'Source error' });
+  emitStatus({ isLoaded: false, playing: false });
+
+  expect(onStatus.mock.lastCall[0]).toMatchObject({ hasFailed: true, isLoading: false });
+});
+
 test('a finished recording rewinds', () => {
   emitStatus({ didJustFinish: true });
 

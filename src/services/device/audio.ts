@@ -34,15 +34,18 @@ export const audioService: AudioService = {
       interruptionMode: 'doNotMix',
     });
     const player = createAudioPlayer({ uri: track.uri });
+    let hasFailed = false;
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
+      // Only one update carries the error, and the next looks like a player that is still loading.
+      hasFailed ||= Boolean(status.error);
       if (status.didJustFinish) {
         player.pause();
         void player.seekTo(0);
       }
       onStatus({
         isPlaying: status.playing,
-        isLoading: !status.isLoaded || status.isBuffering,
-        hasFailed: Boolean(status.error),
+        isLoading: !hasFailed && (!status.isLoaded || status.isBuffering),
+        hasFailed,
         positionSeconds: status.currentTime,
         durationSeconds: status.duration || 0,
       });
