@@ -1,8 +1,7 @@
-/** Sets the clock to `instant`. Timers keep running, and `jest.advanceTimersByTime` works too. */
+/** Sets the clock to `instant`. Timers advance only in `waitFor`, `findBy*` or on request. */
 export function setNow(instant) {
   jest.useFakeTimers({
     now: new Date(instant),
-    advanceTimers: true,
     doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'],
   });
 }

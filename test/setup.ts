@@ -8,6 +8,7 @@ import { act } from 'react';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { apiMock } from './apiMock';
+import { setNow } from './clock';
 import { resetStores } from './mocks/zustand';
 import { setWindow } from './window';
 
@@ -30,6 +31,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@expo/vector-icons/createIconSet', () => () => () => null);
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 
+// The test renderer has no native views, and a sheet looks up the tag of its scroll view.
+jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 // The sheet library triggers a Reanimated warning about dependency arrays on every mount.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 10_000 });
@@ -47,6 +50,8 @@ timeoutManager.setTimeoutProvider({
 
 beforeEach(async () => {
   setWindow();
+  // On real timers, lists and sheets would update between a test's steps, outside `act`.
+  setNow(Date.now());
   resetStores();
   await AsyncStorage.clear();
   apiMock.reset();
