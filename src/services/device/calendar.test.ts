@@ -23,3 +23,14 @@ test.each([
     expect(await calendarService.addEvent({ title: 'Rekolekcje' })).toBe(expected);
   },
 );
+
+test('Android opens the form without a permission, and reports it closed', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  createEventInCalendarAsync.mockResolvedValue({ action: 'done' });
+
+  const result = await calendarService.addEvent({ title: 'Rekolekcje' });
+  platform.restore();
+
+  expect(result).toBe('closed');
+  expect(requestCalendarPermissionsAsync).not.toHaveBeenCalled();
+});

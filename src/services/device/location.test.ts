@@ -36,6 +36,12 @@ test.each([
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test('an interrupted permission dialog resolves', async () => {
+  Location.requestForegroundPermissionsAsync.mockRejectedValue(new Error('No activity.'));
+
+  await expect(locationService.requestPermission()).resolves.toBeUndefined();
+});
+
 test('disabled location services are unavailable', async () => {
   Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
 

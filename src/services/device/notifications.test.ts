@@ -27,6 +27,15 @@ test.each([
   expect(await notificationService.getPermission()).toBe(expected);
 });
 
+test.each([
+  [true, 'requestable'],
+  [false, 'blocked'],
+])('a refused prompt with canAskAgain=%s is %s', async (canAskAgain, expected) => {
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain });
+
+  expect(await notificationService.requestPermission()).toBe(expected);
+});
+
 test('Android gets its channel before the permission prompt', async () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
   const calls = [];
