@@ -1,9 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
-import type { AxiosRequestConfig, AxiosResponse } from 'axios';
+import { HttpStatusCode, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 export const PUBLIC_QUERY_KEY = 'public';
-
-const NOT_MODIFIED = 304;
 
 export type ApiRequest<Body> = (options: AxiosRequestConfig) => Promise<AxiosResponse<Body>>;
 
@@ -19,9 +17,10 @@ export async function revalidateResponse<Body>(
 ): Promise<CachedResponse<Body>> {
   const response = await request({
     headers: { 'If-None-Match': cached?.etag },
-    validateStatus: (status) => status === 200 || (status === NOT_MODIFIED && cached !== undefined),
+    validateStatus: (status) =>
+      status === 200 || (status === HttpStatusCode.NotModified && cached !== undefined),
   });
-  if (cached && response.status === NOT_MODIFIED) return cached;
+  if (cached && response.status === HttpStatusCode.NotModified) return cached;
   return { body: response.data, etag: response.headers.etag as string | undefined };
 }
 

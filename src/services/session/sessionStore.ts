@@ -5,7 +5,7 @@ import type { ClergySession } from '@/services/api/generated';
 import { PRIVATE_FILE_DIRECTORY } from '@/services/device/cacheDirectories';
 import type { DeviceServices } from '@/services/device/DeviceServicesContext';
 
-export const SESSION_STORAGE_KEY = 'clergySession';
+const SESSION_STORAGE_KEY = 'clergySession';
 export const PRIVATE_QUERY_KEY = 'private';
 
 export interface SessionResources extends Pick<DeviceServices, 'files' | 'secureStorage'> {
