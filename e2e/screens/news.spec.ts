@@ -85,6 +85,13 @@ capturePath('settings-clear', '/readings', async (page) => {
   await page.getByRole('button', { name: 'Usuń pobrane' }).click();
 });
 captureQueryStates('diocese', '/diocese');
-captureWithResponse('diocese-empty', '/diocese', { name: null });
+captureWithResponse('diocese-empty', '/diocese', {
+  name: null,
+  address: null,
+  officeHours: null,
+  phone: null,
+  email: null,
+  website: null,
+});
 capturePath('privacy', '/privacy');
 capturePath('credits', '/credits');

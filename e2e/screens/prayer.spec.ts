@@ -103,7 +103,10 @@ captureScreen('confession-parish-hours', async (page) => {
 for (const name of ['explanations', 'sacraments', 'confession']) {
   captureScreen(`${name}-empty`, async (page) => {
     await page.route(`${API_URL}/{explanations,sacraments,conscience-steps}`, (route) =>
-      route.fulfill({ json: { items: [] }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+      route.fulfill({
+        json: { items: [], updatedAt: '2027-02-03T07:15:00Z' },
+        headers: { 'Access-Control-Allow-Origin': '*' },
+      }),
     );
     await page.goto(`/${name}`);
     await waitForContent(page);
