@@ -14,7 +14,7 @@ const TOMASZOW_PARISHES = [
 // A tall window makes the virtualized lists render enough rows to compare.
 test.use({ viewport: { width: 390, height: 2400 } });
 
-/** A recycling list keeps its rows in any DOM order, so this sorts them by position. */
+/** Returns the texts from top to bottom. */
 function readVisibleTexts(locator) {
   return locator.evaluateAll((elements) =>
     elements
