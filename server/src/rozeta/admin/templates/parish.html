@@ -2,7 +2,7 @@
 {% from "macros.html" import render_form_link, render_post_button with context %}
 {% set parish = page.parish %}
 {% block title %}{{ parish.name }}{% endblock %}
-{% block description %}{{ [parish.town, parish.address, parish.deanery and 'dekanat ' ~ parish.deanery] | select | join(' · ') }}{% if parish.phone %}<br />tel. {{ parish.phone }}{% endif %}{% endblock %}
+{% block description %}{{ [parish.town, parish.address, parish.deanery and 'dekanat ' ~ parish.deanery] | select | join(' · ') }}{% if parish.phone %}<br />tel. {{ parish.phone | replace(' ', '\u00a0') }}{% endif %}{% endblock %}
 {% block actions %}
 <a class="btn" href="{{ build_url('/intentions/list', parish_id=parish.id) }}">Intencje</a>
 <a class="btn" href="{{ build_url('/paste-intentions', parish_id=parish.id) }}">Wklej intencje</a>
