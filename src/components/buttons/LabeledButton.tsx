@@ -47,7 +47,7 @@ export function LabeledButton({
     <AppPressable
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      style={[styles.button, styles[variant], styles[size]]}
+      style={[styles.button, styles[variant], styles[size], isLargeText && styles.largeText]}
       {...pressableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
@@ -81,6 +81,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   regular: { minHeight: sizes.button },
   small: { minHeight: sizes.minTouchTarget },
   pill: { minHeight: sizes.minTouchTarget, paddingHorizontal: 14, borderRadius: radius.sheet },
+  largeText: { paddingHorizontal: spacing.md },
   gold: { backgroundColor: colors.accent },
   navy: { backgroundColor: colors.brandSurface, boxShadow: shadows.card },
   surface: { backgroundColor: colors.surface, boxShadow: shadows.card },

@@ -36,6 +36,8 @@ export function MessageBanner({
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
   const { foreground, background } = TONES[tone];
+  // Beside a button, the regular styles would take five lines at large text.
+  const isCondensed = isLargeText && trailing !== undefined;
 
   return (
     <View
@@ -46,10 +48,12 @@ export function MessageBanner({
       <View style={[styles.row, trailing ? styles.rowWithTrailing : null]}>
         {!isLargeText && <Icon name={icon} color={foreground} isFilled={tone !== 'warning'} />}
         <View style={styles.text}>
-          <AppText variant="label" color={foreground}>
+          <AppText variant={isCondensed ? 'badge' : 'label'} color={foreground}>
             {title}
           </AppText>
-          {message ? <AppText variant="bodySmall">{message}</AppText> : null}
+          {message ? (
+            <AppText variant={isCondensed ? 'caption' : 'bodySmall'}>{message}</AppText>
+          ) : null}
         </View>
         {trailing}
       </View>

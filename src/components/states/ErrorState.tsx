@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useLayout } from '@/hooks/useLayout';
 import { getErrorStatus, isUnreachableError } from '@/services/api/errors';
 
 import { StateView } from './StateView';
@@ -15,6 +16,7 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry, isRetryOnly }: ErrorStateProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isShort } = useLayout();
   const retryAction = {
     label: t('common.retry'),
     icon: 'arrow-clockwise',
@@ -48,7 +50,9 @@ export function ErrorState({ error, onRetry, isRetryOnly }: ErrorStateProps) {
     <StateView
       icon="cloud-slash"
       title={t('common.noConnection.title')}
-      message={t(isRetryOnly ? 'common.noConnection.shortMessage' : 'common.noConnection.message')}
+      message={t(
+        isRetryOnly || isShort ? 'common.noConnection.shortMessage' : 'common.noConnection.message',
+      )}
       action={retryAction}
       secondaryAction={isRetryOnly ? undefined : readingsAction}
     />

@@ -44,6 +44,7 @@ export function typesetText(text: string, { variant, scale, screenWidth }: Types
   const lineLength = Math.round((screenWidth * LINE_WIDTH_RATIO) / letterWidth);
   return spacedText.replace(UNBREAKABLE_RUN, (run) => {
     if (run.length < lineLength || EMAIL_OR_URL.test(run)) return run;
-    return run.replaceAll('\u00a0', ' ').replace(WORD, (word) => hyphenateWord(word, lineLength));
+    const breakableRun = run.length > lineLength ? run.replaceAll('\u00a0', ' ') : run;
+    return breakableRun.replace(WORD, (word) => hyphenateWord(word, lineLength));
   });
 }

@@ -17,6 +17,7 @@ export function CatalogueFilters({ filter, onChange }: CatalogueFiltersProps) {
   const { isCompact, isLargeText } = useLayout();
   // The chips would take two rows on a narrow phone.
   const TypeControl = isCompact && !isLargeText ? SegmentedControl : FilterChips;
+  const FieldControl = isLargeText ? FilterChips : SegmentedControl;
 
   return (
     <>
@@ -26,7 +27,7 @@ export function CatalogueFilters({ filter, onChange }: CatalogueFiltersProps) {
         onChange={(searchTerm) => onChange({ ...filter, searchTerm })}
       />
       {filter.searchTerm !== '' && (
-        <SegmentedControl
+        <FieldControl
           label={t('parishes.catalogue.searchBy')}
           options={SEARCH_FIELDS.map((value) => ({
             value,

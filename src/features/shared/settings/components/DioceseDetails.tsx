@@ -64,5 +64,11 @@ export function DioceseDetails({ diocese }: { diocese: DioceseProfile }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'center', gap: spacing.lg, padding: 20, borderRadius: radius.card },
+  banner: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingVertical: 20,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.card,
+  },
 });
