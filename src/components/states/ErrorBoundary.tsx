@@ -4,7 +4,7 @@ import { ErrorBoundary as ReactErrorBoundary, type FallbackProps } from 'react-e
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { QUERY_CACHE_DIRECTORY } from '@/services/device/cacheDirectories';
+import { QUERY_CACHE_DIRECTORY } from '@/services/api/queryCacheFiles';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
 import { useTheme } from '@/theme';
 

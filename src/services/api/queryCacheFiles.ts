@@ -1,9 +1,10 @@
 import type { AsyncStorage, PersistedQuery } from '@tanstack/query-persist-client-core';
 
-import { QUERY_CACHE_DIRECTORY } from '@/services/device/cacheDirectories';
 import type { FileService } from '@/services/device/files';
 import { readJson, writeJson } from '@/services/storage/jsonFiles';
 import { hashText } from '@/utils/text';
+
+export const QUERY_CACHE_DIRECTORY = 'queries';
 
 const MAX_FILE_AGE_MS = 180 * 24 * 60 * 60 * 1000;
 

@@ -1,6 +1,5 @@
 export const AUDIO_DIRECTORY = 'liturgy/audio';
 export const PRIVATE_FILE_DIRECTORY = 'clergy-documents';
-export const QUERY_CACHE_DIRECTORY = 'queries';
 
 /** No backup includes these, and the system may empty them when the disk is nearly full. */
-export const CACHE_DIRECTORIES = [AUDIO_DIRECTORY, PRIVATE_FILE_DIRECTORY, QUERY_CACHE_DIRECTORY];
+export const CACHE_DIRECTORIES = [AUDIO_DIRECTORY, PRIVATE_FILE_DIRECTORY];

@@ -3,7 +3,7 @@ import * as mockFileSystem from '@test/mocks/expoFileSystem';
 jest.mock('expo-file-system', () => mockFileSystem);
 
 const { contents, File } = mockFileSystem;
-const CACHED_PATHS = ['queries/a.json', 'liturgy/audio/a.mp3', 'clergy-documents/1/a.pdf'];
+const CACHED_PATHS = ['liturgy/audio/a.mp3', 'clergy-documents/1/a.pdf'];
 
 function launchFileService() {
   jest.resetModules();
@@ -18,7 +18,7 @@ test.each(CACHED_PATHS)('%s is written outside the backup', async (path) => {
   expect([...contents.keys()]).toEqual([`cache/${path}`]);
 });
 
-test.each(['liturgy/days/2027-02-03.json', 'saved-articles/7.json'])(
+test.each(['liturgy/days/2027-02-03.json', 'saved-articles/7.json', 'queries/a.json'])(
   '%s is written where the system cannot evict it',
   async (path) => {
     await launchFileService().writeText(path, 'text');
@@ -35,12 +35,12 @@ test.each(CACHED_PATHS)("a read finds the first release's %s, and moves it", asy
 });
 
 test('the next launch resumes a failed move', async () => {
-  contents.set('document/queries/a.json', 'text');
+  contents.set('document/liturgy/audio/a.mp3', 'text');
   const error = new Error('Move failed.');
   jest.spyOn(File.prototype, 'move').mockRejectedValueOnce(error);
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  await launchFileService().readText('queries/a.json');
+  await launchFileService().readText('liturgy/audio/a.mp3');
 
   expect(console.warn).toHaveBeenCalledWith(error);
-  expect(await launchFileService().readText('queries/a.json')).toBe('text');
+  expect(await launchFileService().readText('liturgy/audio/a.mp3')).toBe('text');
 });
