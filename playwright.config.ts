@@ -47,6 +47,7 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance', use: { locale: 'en-GB' } },
     createScreenProject('regular-text', 1),
+    createScreenProject('medium-text', 1.2),
     createScreenProject('large-text', 2),
     {
       name: 'screens-admin',

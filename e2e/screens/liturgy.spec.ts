@@ -38,3 +38,4 @@ capturePath('download-failed', READINGS_PATH, async (page) => {
   await setOffline(page, true);
   await pressButton('Pobierz 30 dni')(page);
 });
+capturePath('readings-longest-date', '/readings?date=2027-10-25');

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { useSettingsStore } from '@/services/settings/settingsStore';
-import { LARGE_TEXT_SCALE, sizes, spacing } from '@/theme';
+import { isLargeTextScale, sizes, spacing } from '@/theme';
 
 interface Layout {
   width: number;
@@ -20,7 +20,7 @@ interface Layout {
 export function useLayout(): Layout {
   const dimensions = useWindowDimensions();
   const fontScale = dimensions.fontScale * useSettingsStore((settings) => settings.textScale);
-  const isLargeText = fontScale > LARGE_TEXT_SCALE;
+  const isLargeText = isLargeTextScale(fontScale, dimensions.width);
   return {
     width: dimensions.width,
     fontScale,

@@ -28,6 +28,9 @@ export const sizes = {
   weekRow: 7 * 48,
 };
 
+/** A centred crop of a tall picture would cut off faces and steeples. */
+export const PHOTO_POSITION = { top: '20%', left: '50%' } as const;
+
 export const shadows = {
   light: {
     card: '0 2px 8px rgba(26,40,69,0.06)',

@@ -63,8 +63,14 @@ export function getVariantScale(variant: TextVariant, scale: number): number {
   return Math.min(scale, Math.max(HEADING_SCALE_LIMITS[variant] ?? scale, bodySizeScale));
 }
 
-export const LARGE_TEXT_SCALE = 1.3;
+const LARGE_TEXT_SCALE = 1.3;
+const MIN_REGULAR_TEXT_WIDTH = 300;
 const LARGE_TEXT_LINE_HEIGHT_EM = 1.36;
+
+/** On a narrow screen, text is large at a lower scale. */
+export function isLargeTextScale(scale: number, screenWidth: number): boolean {
+  return scale > LARGE_TEXT_SCALE || screenWidth / scale < MIN_REGULAR_TEXT_WIDTH;
+}
 
 /** Returns the unscaled line height. The short lines of large text need less leading. */
 export function getLineHeight(variant: TextVariant, scale: number): number {

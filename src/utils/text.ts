@@ -22,8 +22,7 @@ export function createSearchMatcher(searchTerm: string): (foldedText: string) =>
 
 /** Polish typography never ends a line with a one-letter word, a short number or "św.". */
 export function insertNonBreakingSpaces(text: string): string {
-  // A long next word is left alone, because at large text the pair would break in mid-word.
-  return text.replace(/(\S+) (?!\S{12})/g, (match, word: string) =>
+  return text.replace(/(\S+) /g, (match, word: string) =>
     PREFIX_WORD.test(word) ? `${word}\u00a0` : match,
   );
 }

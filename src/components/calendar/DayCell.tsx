@@ -67,7 +67,8 @@ export function DayCell({
   const color = isSelected
     ? SELECTED_TEXT_COLORS[selectionColor]
     : getDayColor(date, 'textPrimary');
-  const maxScale = isWeekdayShown && !isWeekWrapped ? 1.15 : undefined;
+  // An arch holds two lines only up to this scale of the number.
+  const maxScale = isWeekdayShown && !isWeekWrapped ? 1.1 : undefined;
   const label = [formatDate(date, 'weekdayDayMonth'), describeDate?.(date)]
     .filter(Boolean)
     .join(', ');
@@ -83,7 +84,7 @@ export function DayCell({
     >
       <DayFrame fill={isSelected ? selectionColor : unselectedFill}>
         {isWeekdayShown && (
-          <AppText variant="caption" color={color} maxScale={maxScale}>
+          <AppText variant="caption" color={color}>
             {formatDate(date, 'weekdayShort')}
           </AppText>
         )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/theme';
 import { MAX_DATE, MIN_DATE } from '@/utils/dates';
 
 import { IconButton } from '../buttons/IconButton';
@@ -29,7 +30,7 @@ export function PeriodHeader({
   children,
 }: PeriodHeaderProps) {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, buttonVariant === 'plain' && styles.plainRow]}>
       <IconButton
         variant={buttonVariant}
         icon="caret-left"
@@ -53,5 +54,7 @@ export function PeriodHeader({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  // A plain arrow has no visible edge, so its target may extend into the padding.
+  plainRow: { marginHorizontal: -spacing.sm },
   title: { flex: 1, paddingHorizontal: 2 },
 });

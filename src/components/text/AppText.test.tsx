@@ -56,8 +56,8 @@ test('a screen reader gets a hyphenated word whole', async () => {
   expect(screen.getByLabelText('Przenajświętszej')).toBeOnTheScreen();
 });
 
-test('text at scale 1 is not hyphenated', async () => {
-  await render(<AppText variant="display">Przenajświętszej</AppText>);
+test('a word that fits a line is not hyphenated', async () => {
+  await render(<AppText>Przenajświętszej</AppText>);
 
   expect(screen.getByText('Przenajświętszej')).toBeOnTheScreen();
 });

@@ -63,7 +63,7 @@ export function AppText({
       aria-label={spokenText}
       maxFontSizeMultiplier={Math.max(1, totalScale / appScale)}
       // By default Android ignores soft hyphens.
-      android_hyphenationFrequency={totalScale > 1 ? 'normal' : 'none'}
+      android_hyphenationFrequency={totalScale > 1 || spokenText ? 'normal' : 'none'}
       style={[
         font,
         {

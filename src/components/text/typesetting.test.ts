@@ -1,14 +1,19 @@
 import { typesetText } from './typesetting';
 
-const showHyphens = (text, scale = 2) =>
-  typesetText(text, { variant: 'body', scale, screenWidth: 320 }).replaceAll('\u00ad', '·');
+const showHyphens = (text, overrides = {}) =>
+  typesetText(text, { variant: 'body', scale: 2, screenWidth: 320, ...overrides }).replaceAll(
+    '\u00ad',
+    '·',
+  );
 
 test('a long word gets a soft hyphen at the last syllable that fits a line', () => {
   expect(showHyphens('Trójcy Przenajświętszej')).toBe('Trójcy Przenaj·świętszej');
 });
 
-test('a smaller scale leaves the same word whole', () => {
-  expect(showHyphens('Trójcy Przenajświętszej', 1.2)).toBe('Trójcy Przenajświętszej');
+test('a wider screen leaves the same word whole', () => {
+  expect(showHyphens('Trójcy Przenajświętszej', { screenWidth: 480 })).toBe(
+    'Trójcy Przenajświętszej',
+  );
 });
 
 test('a no-break space gives way when the pair would not fit a line', () => {
@@ -20,7 +25,7 @@ test('a short pair keeps its no-break space', () => {
 });
 
 test('a word longer than two lines gets two soft hyphens', () => {
-  expect(showHyphens('Przenajświętszej', 2.6)).toBe('Przenaj·święt·szej');
+  expect(showHyphens('Przenajświętszej', { scale: 2.6 })).toBe('Przenaj·święt·szej');
 });
 
 test.each(['kancelaria@parafia.example', 'https://diecezja.example/wiadomosci'])(

@@ -1,13 +1,14 @@
 import { hyphenateSync } from 'hyphen/pl';
 
-import { typography, type TextVariant } from '@/theme';
+import { isLargeTextScale, typography, type TextVariant } from '@/theme';
 import { insertNonBreakingSpaces } from '@/utils/text';
 
 export const SOFT_HYPHEN = '\u00ad';
 
 const LETTER_WIDTH_EM = 0.56;
-// The share of the screen that a line of text gets inside a list row.
-const LINE_WIDTH_RATIO = 0.65;
+// The points of the screen's width that a list row takes from its text.
+const ROW_INSET = 112;
+const THUMBNAIL_ROW_INSET = 184;
 const UNBREAKABLE_RUN = /[^ \n]+/g;
 const WORD = /[a-ząćęłńóśźż]+/gi;
 // A reader would take the hyphen for a part of the address.
@@ -35,14 +36,14 @@ function hyphenateWord(word: string, lineLength: number): string {
   return result;
 }
 
-/** Adds no-break spaces and, in enlarged text, soft hyphens to words that may not fit a line. */
+/** Adds no-break spaces and soft hyphens to words that may not fit a line. */
 export function typesetText(text: string, { variant, scale, screenWidth }: TypesetOptions): string {
-  const spacedText = insertNonBreakingSpaces(text);
-  if (scale <= 1) return spacedText;
-
-  const letterWidth = typography[variant].fontSize * scale * LETTER_WIDTH_EM;
-  const lineLength = Math.round((screenWidth * LINE_WIDTH_RATIO) / letterWidth);
-  return spacedText.replace(UNBREAKABLE_RUN, (run) => {
+  const { fontSize } = typography[variant];
+  const mayHaveThumbnail =
+    fontSize <= typography.cardTitle.fontSize && !isLargeTextScale(scale, screenWidth);
+  const lineWidth = screenWidth - (mayHaveThumbnail ? THUMBNAIL_ROW_INSET : ROW_INSET);
+  const lineLength = Math.round(lineWidth / (fontSize * scale * LETTER_WIDTH_EM));
+  return insertNonBreakingSpaces(text).replace(UNBREAKABLE_RUN, (run) => {
     if (run.length < lineLength || EMAIL_OR_URL.test(run)) return run;
     const breakableRun = run.length > lineLength ? run.replaceAll('\u00a0', ' ') : run;
     return breakableRun.replace(WORD, (word) => hyphenateWord(word, lineLength));

@@ -9,7 +9,7 @@ import { spacing } from '@/theme';
 import { formatMoney } from '../money';
 
 export function CashEntryRow({ entry }: { entry: CashEntry }) {
-  const { isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const isCredit = entry.amount > 0;
   const amount = (
     <AppText variant="label" color={isCredit ? 'success' : 'textPrimary'}>
@@ -21,11 +21,13 @@ export function CashEntryRow({ entry }: { entry: CashEntry }) {
     <View accessible>
       <ListRow
         leading={
-          <ArchIcon
-            icon={isCredit ? 'arrow-down' : 'arrow-up'}
-            tone={isCredit ? 'success' : 'neutral'}
-            isFilled={false}
-          />
+          !isCompact && (
+            <ArchIcon
+              icon={isCredit ? 'arrow-down' : 'arrow-up'}
+              tone={isCredit ? 'success' : 'neutral'}
+              isFilled={false}
+            />
+          )
         }
         title={entry.description}
         subtitle={formatDate(entry.date, 'dayMonth')}

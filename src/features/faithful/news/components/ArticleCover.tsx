@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-import { durations } from '@/theme';
+import { durations, PHOTO_POSITION } from '@/theme';
 
 import { useArticleImageUri } from '../hooks/useArticleImageUri';
 import type { ArticleSummary } from '../types';
@@ -14,6 +14,7 @@ function CoverPhoto({ articleId, imageUrl }: { articleId: number; imageUrl: stri
       accessibilityLabel=""
       source={useArticleImageUri(articleId, imageUrl)}
       recyclingKey={imageUrl}
+      contentPosition={PHOTO_POSITION}
       transition={durations.fade}
       style={StyleSheet.absoluteFill}
     />

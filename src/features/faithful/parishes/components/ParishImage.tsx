@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ChurchIllustration } from '@/components';
 import { resolveApiUrl } from '@/services/api/apiUrl';
-import { radius } from '@/theme';
+import { PHOTO_POSITION, radius } from '@/theme';
 
 interface ParishPicture {
   parishId: number;
@@ -24,6 +24,7 @@ export function ParishImage({ parishId, photoUrl, skyHeight, style }: ParishImag
         <Image
           source={resolveApiUrl(photoUrl)}
           recyclingKey={photoUrl}
+          contentPosition={PHOTO_POSITION}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

@@ -27,6 +27,7 @@ function VerbatimHours({ column, text }: UnparsedSchedule) {
 }
 
 function MassDays({ parish, schedule }: { parish: Parish; schedule: MassOccurrenceList }) {
+  const { t } = useTranslation();
   const now = useNow();
   const groups = groupMassDays(schedule, parish.id, now.date);
   const knownGroups = groups.filter((group) => group.status || group.occurrences.length > 0);
@@ -35,6 +36,9 @@ function MassDays({ parish, schedule }: { parish: Parish; schedule: MassOccurren
   if (knownGroups.length === 0)
     return hasVerbatimHours ? null : (
       <SurfaceCard>
+        <AppText role="heading" variant="cardTitle">
+          {t('parishes.schedule.title')}
+        </AppText>
         <DayStatusNote status="unpublished" phone={parish.phone} />
       </SurfaceCard>
     );
