@@ -6,8 +6,7 @@ import { setWindow } from '@test/window';
 import { AppText } from './AppText';
 
 function getRenderedFontSize(text) {
-  const { style, maxFontSizeMultiplier } = screen.getByText(text).props;
-  return style[1].fontSize * maxFontSizeMultiplier;
+  return screen.getByText(text).props.style[1].fontSize;
 }
 
 test("body text follows the phone's scale times the app's", async () => {
@@ -60,4 +59,17 @@ test('a word that fits a line is not hyphenated', async () => {
   await render(<AppText>Przenajświętszej</AppText>);
 
   expect(screen.getByText('Przenajświętszej')).toBeOnTheScreen();
+});
+
+test('maxScale also caps the line height', async () => {
+  setWindow({ fontScale: 2 });
+
+  await render(
+    <AppText variant="button" maxScale={1.5}>
+      Psalm
+    </AppText>,
+  );
+
+  expect(screen.getByText('Psalm')).toHaveStyle({ lineHeight: 33 });
+  expect(screen.getByText('Psalm')).toHaveProp('allowFontScaling', false);
 });

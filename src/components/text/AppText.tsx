@@ -39,13 +39,11 @@ export function AppText({
   const { colors } = useTheme();
   const { width: screenWidth, fontScale: systemScale } = useWindowDimensions();
   const contextScale = use(ReadingScaleContext);
-  const requestedAppScale = useSettingsStore(
+  const appScale = useSettingsStore(
     ({ textScale, readingScale }) => textScale * (isReading ? readingScale * contextScale : 1),
   );
   const font = typography[variant];
-  const totalScale = Math.min(getVariantScale(variant, requestedAppScale * systemScale), maxScale);
-  // The platform multiplies the style's size by `systemScale`, up to `maxFontSizeMultiplier`.
-  const appScale = Math.min(getVariantScale(variant, requestedAppScale), maxScale);
+  const totalScale = Math.min(getVariantScale(variant, appScale * systemScale), maxScale);
 
   const typesetChild = (child: ReactNode): ReactNode =>
     typeof child === 'string'
@@ -61,14 +59,16 @@ export function AppText({
   return (
     <Text
       aria-label={spokenText}
-      maxFontSizeMultiplier={Math.max(1, totalScale / appScale)}
+      // `totalScale` includes the phone's scale. It is applied here, because on Android
+      // `maxFontSizeMultiplier` caps the font size but not the line height.
+      allowFontScaling={false}
       // By default Android ignores soft hyphens.
       android_hyphenationFrequency={totalScale > 1 || spokenText ? 'normal' : 'none'}
       style={[
         font,
         {
-          fontSize: font.fontSize * appScale,
-          lineHeight: getLineHeight(variant, totalScale) * appScale,
+          fontSize: font.fontSize * totalScale,
+          lineHeight: getLineHeight(variant, totalScale) * totalScale,
           color: colors[color],
           textAlign: align,
         },
