@@ -104,3 +104,30 @@ test('ignores a cache file that is valid JSON of the wrong shape', async () => {
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
 });
+
+test('asks for the next page before the end is on screen', async () => {
+  const onEndReached = jest.fn();
+  const query = { data: ['Narol'], dataUpdatedAt: Date.now(), error: null, refetch: jest.fn() };
+  await renderScreen(() => (
+    <QueryList
+      query={query}
+      items={query.data}
+      getKey={(town) => town}
+      renderItem={(town) => <AppText>{town}</AppText>}
+      empty={{ title: 'No towns' }}
+      onEndReached={onEndReached}
+    />
+  ));
+  const [list] = screen.container.queryAll(({ type }) => type === 'RCTScrollView');
+  await fireEvent(list, 'contentSizeChange', 390, 3000);
+
+  await fireEvent.scroll(list, {
+    nativeEvent: {
+      contentOffset: { y: 1900 },
+      contentSize: { width: 390, height: 3000 },
+      layoutMeasurement: { width: 390, height: 800 },
+    },
+  });
+
+  expect(onEndReached).toHaveBeenCalledTimes(1);
+});

@@ -55,6 +55,8 @@ export function QueryList<Item>({
       ListEmptyComponent={<>{fallback ?? <StateView {...empty} />}</>}
       ListFooterComponent={<>{hasData && footer}</>}
       onEndReached={onEndReached}
+      // In screens. The default waits until the end is 2 points away.
+      onEndReachedThreshold={0.5}
       refreshControl={refreshControl}
       // A search keystroke re-renders every mounted row, which by default is 21 screens of them.
       windowSize={5}
