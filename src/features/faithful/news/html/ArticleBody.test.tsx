@@ -55,3 +55,11 @@ test('an image inside a link opens it', async () => {
 
   expect(openURL).toHaveBeenCalledWith('https://api.test/media/plakat.pdf');
 });
+
+test('a sublist between two items takes no number', async () => {
+  await renderBody('<ol><li>Raz</li><ul><li>Uwaga</li></ul><li>Dwa</li></ol>');
+
+  const markers = screen.getAllByText(/^(\d\.|•)$/).map(({ props }) => props.children);
+
+  expect(markers).toEqual(['1.', '•', '2.']);
+});
