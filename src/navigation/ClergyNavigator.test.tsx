@@ -165,6 +165,20 @@ test('sign-out revokes the token on the server', async () => {
   ]);
 });
 
+test('the token to revoke is stored until the server answers', async () => {
+  const response = Promise.withResolvers();
+  apiMock.onPost('/auth/logout').reply(() => response.promise);
+  const { services } = await launchApp(SESSION);
+
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+  await screen.findByLabelText('Password');
+
+  expect(services.secureStorage.items.get('tokenToRevoke')).toBe('session-token');
+  response.resolve([204]);
+  await waitFor(() => expect(services.secureStorage.items.size).toBe(0));
+});
+
 describe('after an offline sign-out', () => {
   let view;
 

@@ -14,15 +14,30 @@ function sendRevocation(token: string): Promise<boolean> {
   );
 }
 
-/** Ends the server's session, or keeps `token` for `retryRevocation` alone. */
+let activeToken: string | undefined;
+
+async function revokePendingToken(
+  secureStorage: SecureStorageService,
+  token: string,
+): Promise<void> {
+  // A sign-out also triggers `retryRevocation`.
+  if (token === activeToken) return;
+  activeToken = token;
+  const isRevoked = await sendRevocation(token);
+  activeToken = undefined;
+  if (isRevoked) await secureStorage.removeItem(PENDING_TOKEN_KEY);
+}
+
+/** Stores `token` first, because the app may be closed before the server answers. */
 export async function revokeToken(
   secureStorage: SecureStorageService,
   token: string,
 ): Promise<void> {
-  if (!(await sendRevocation(token))) await secureStorage.setItem(PENDING_TOKEN_KEY, token);
+  await secureStorage.setItem(PENDING_TOKEN_KEY, token).catch(console.warn);
+  await revokePendingToken(secureStorage, token);
 }
 
 export async function retryRevocation(secureStorage: SecureStorageService): Promise<void> {
   const token = await secureStorage.getItem(PENDING_TOKEN_KEY);
-  if (token && (await sendRevocation(token))) await secureStorage.removeItem(PENDING_TOKEN_KEY);
+  if (token) await revokePendingToken(secureStorage, token);
 }
