@@ -124,3 +124,11 @@ test('a failed token registration is retried on resume', async () => {
 
   await waitFor(() => expect(useSubscriptionStore.getState().token).toBe('token-1'));
 });
+
+test('a topic restored from a backup is off until this phone grants permission', async () => {
+  useSubscriptionStore.setState({ topics: ['news'], token: 'token-0' });
+
+  await renderSettings('requestable');
+
+  await waitFor(() => expect(getSwitch('News')).not.toBeChecked());
+});

@@ -17,7 +17,7 @@ interface TopicSwitchProps {
 export function TopicSwitch({ topic, ...rowProps }: TopicSwitchProps) {
   const { t } = useTranslation();
   const { notifications } = useDeviceServices();
-  const { isDenied, requestPermission } = useNotificationPermission();
+  const { isDenied, isRequestable, requestPermission } = useNotificationPermission();
   const isSubscribed = useSubscriptionStore(({ topics }) => topics.includes(topic));
   const mutation = useMutation({
     scope: SUBSCRIPTION_SCOPE,
@@ -27,7 +27,8 @@ export function TopicSwitch({ topic, ...rowProps }: TopicSwitchProps) {
     },
     onError: () => showErrorToast(t('settings.notifications.failed')),
   });
-  const isEnabled = mutation.isPending ? mutation.variables : isSubscribed;
+  // A backup restores the topics, but not always the permission.
+  const isEnabled = mutation.isPending ? mutation.variables : isSubscribed && !isRequestable;
 
   return (
     <SwitchRow

@@ -28,5 +28,5 @@ export function useNotificationPermission() {
   }
 
   const isDenied = permission === 'blocked' || (permission === 'requestable' && hasRequested);
-  return { isDenied, requestPermission };
+  return { isDenied, isRequestable: permission === 'requestable', requestPermission };
 }
