@@ -2,6 +2,7 @@
 
 import subprocess
 import sys
+import threading
 from concurrent.futures import ThreadPoolExecutor
 
 import httpx
@@ -56,6 +57,30 @@ def test_server_returns_503_during_database_outage_and_recovers(server, http, en
         statuses.append(http.get(f"{server.url}/parishes").status_code)
 
     assert statuses == [200, 503, 200]
+
+
+def test_database_outage_under_load_gives_no_other_error(server, http, engine, database_url):
+    statuses = []
+    stop_event = threading.Event()
+
+    def send_requests(path):
+        while not stop_event.is_set():
+            statuses.append(http.get(server.url + path).status_code)
+
+    with ThreadPoolExecutor(12) as executor:
+        paths = ["/parishes", BUNDLE_PATH, "/explanations?q=a"] * 4
+        futures = [executor.submit(send_requests, path) for path in paths]
+        try:
+            wait_until(lambda: 200 in statuses)
+            set_database_available(engine, database_url, False)
+            wait_until(lambda: statuses[-50:] == [503] * 50)
+            set_database_available(engine, database_url, True)
+            wait_until(lambda: statuses[-50:] == [200] * 50)
+        finally:
+            stop_event.set()
+
+    assert [future.exception() for future in futures] == [None] * 12
+    assert set(statuses) == {200, 503}
 
 
 def test_edit_reaches_every_process(server, second_server, http, session):
