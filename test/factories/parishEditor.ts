@@ -45,3 +45,7 @@ export function mockEditorApi({ announcements = [], intentions = [], days = [] }
 export function listPutBodies() {
   return apiMock.history.put.map(({ data }) => JSON.parse(data));
 }
+
+export function listDeleteBodies() {
+  return apiMock.history.delete.map(({ data }) => JSON.parse(data));
+}

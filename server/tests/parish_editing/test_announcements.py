@@ -139,3 +139,26 @@ def test_withdrawn_text_is_no_conflict(priest_client, announcement_path):
     body = {"body": "Kolęda", "expectedBody": "Roraty"}
 
     assert priest_client.put(announcement_path, json=body).status_code == 204
+
+
+@pytest.mark.parametrize(
+    ("expected_body", "expected_status", "expected_texts"),
+    [("Roraty", 204, []), ("Opłatki", 409, ["Roraty"])],
+)
+def test_withdrawal_needs_the_current_text(
+    publish_body,
+    priest_client,
+    announcement_path,
+    list_public_items,
+    expected_body,
+    expected_status,
+    expected_texts,
+):
+    publish_body("Roraty")
+
+    response = priest_client.request(
+        "DELETE", announcement_path, json={"expectedBody": expected_body}
+    )
+
+    assert response.status_code == expected_status
+    assert [item["body"] for item in list_public_items("/announcements")] == expected_texts

@@ -176,3 +176,53 @@ def test_repeated_hours_are_no_conflict(move_evening_mass):
     move_evening_mass("17:00")
 
     assert move_evening_mass("17:00").status_code == 204
+
+
+@pytest.mark.parametrize(
+    ("seen_time", "expected_status", "has_override"), [("18:00", 204, True), ("17:00", 409, False)]
+)
+def test_confirmation_needs_the_current_hours(
+    priest_client, parish_path, seen_time, expected_status, has_override
+):
+    path = f"{parish_path}/hours/2027-02-10"
+
+    response = priest_client.post(
+        f"{path}/confirm", json={"expectedTimes": [{**MASS, "time": seen_time}]}
+    )
+
+    assert response.status_code == expected_status
+    assert priest_client.get(path).json()["hasOverride"] is has_override
+
+
+def test_repeated_confirmation_is_no_conflict(priest_client, parish_path, get_editable_days):
+    path = f"{parish_path}/hours/2026-12-25/confirm"
+    body = {"expectedTimes": get_editable_days()["2026-12-25"]["times"]}
+    priest_client.post(path, json=body)
+
+    assert priest_client.post(path, json=body).status_code == 204
+
+
+@pytest.fixture
+def restore_evening_mass(priest_client, parish_path):
+    return lambda seen_time: priest_client.request(
+        "DELETE",
+        f"{parish_path}/hours/2026-12-22",
+        json={"expectedTimes": [{**MASS, "time": seen_time}]},
+    )
+
+
+def test_stale_restoration_is_refused(move_evening_mass, restore_evening_mass, list_masses):
+    move_evening_mass("17:00")
+
+    response = restore_evening_mass("19:00")
+
+    assert (response.status_code, list_masses("2026-12-22")) == (409, [("17:00", True)])
+
+
+def test_repeated_restoration_is_no_conflict(move_evening_mass, restore_evening_mass, list_masses):
+    move_evening_mass("17:00")
+    restore_evening_mass("17:00")
+
+    response = restore_evening_mass("17:00")
+
+    assert (response.status_code, list_masses("2026-12-22")) == (204, [("18:00", True)])

@@ -148,3 +148,48 @@ def test_repeated_edit_is_no_conflict(edit_single_intention):
     edit_single_intention("Za chorych ")
 
     assert edit_single_intention("Za chorych ").status_code == 204
+
+
+@pytest.mark.parametrize(
+    ("seen_text", "expected_status", "expected_count"),
+    [("Za chorych", 204, 2), ("Za parafian", 409, 3)],
+)
+def test_deletion_needs_the_current_values(
+    edit_single_intention,
+    priest_client,
+    intention_path,
+    list_texts,
+    seen_text,
+    expected_status,
+    expected_count,
+):
+    edit_single_intention("Za chorych")
+
+    response = priest_client.request(
+        "DELETE", intention_path, json={"expectedValues": {**SINGLE_INTENTION, "text": seen_text}}
+    )
+
+    assert (response.status_code, len(list_texts())) == (expected_status, expected_count)
+
+
+@pytest.fixture
+def paste_over_single_intention(priest_client, parish_path):
+    path = f"{parish_path}/intentions"
+    priest_client.post(path, json=SINGLE_INTENTION)
+    return lambda replaced_count: priest_client.put(
+        path, json={"text": TWO_DAYS, "expectedReplacedCount": replaced_count}
+    )
+
+
+def test_paste_keeps_an_intention_added_after_its_preview(paste_over_single_intention, list_texts):
+    response = paste_over_single_intention(replaced_count=0)
+
+    assert (response.status_code, list_texts()) == (409, ["Za parafian"])
+
+
+def test_repeated_paste_is_no_conflict(paste_over_single_intention, list_texts):
+    paste_over_single_intention(replaced_count=1)
+
+    response = paste_over_single_intention(replaced_count=1)
+
+    assert (response.status_code, list_texts()) == (204, ["+ Helenę", "+ Adama", "+ Ewę"])

@@ -35,11 +35,15 @@ def publish_announcement(
         record_announcement_edit(session, editor, AuditAction.UPDATE, record.week_of)
 
 
-def withdraw_announcement(session: Session, *, editor: ParishEditor, week_of: date) -> None:
+def withdraw_announcement(
+    session: Session, *, editor: ParishEditor, week_of: date, expected_body: str | None
+) -> None:
     parish_id, sunday = editor.parish.id, bulletin.get_week_sunday(week_of)
     lock_parish(session, parish_id=parish_id)
-    if bulletin.find_announcement_body(session, parish_id=parish_id, week_of=sunday) is None:
+    previous_body = bulletin.find_announcement_body(session, parish_id=parish_id, week_of=sunday)
+    if previous_body is None:
         return
+    validate_expected_value(expected=expected_body, previous=previous_body)
     bulletin.withdraw_announcement(session, parish_id=parish_id, week_of=sunday)
     record_announcement_edit(session, editor, AuditAction.DELETE, sunday)
     push.cancel_announcement_push(session, parish_id=parish_id, sunday=sunday)

@@ -129,8 +129,13 @@ def track_hours_edit(
     record_edit(session, editor=editor, action=action, label="Godziny Mszy", details=details)
 
 
-def confirm_day_hours(session: Session, *, editor: ParishEditor, day: date) -> None:
+def confirm_day_hours(
+    session: Session, *, editor: ParishEditor, day: date, expected_times: list[DayTime] | None
+) -> None:
     with track_hours_edit(session, editor=editor, day=day):
+        # A confirmation changes no time, which `track_hours_edit` accepts as a repeated request.
+        times = get_day_hours(session, parish_id=editor.parish.id, day=day).times
+        validate_expected_value(expected=expected_times, previous=times)
         overrides.confirm_day_hours(session, parish_id=editor.parish.id, day=day)
 
 
@@ -146,6 +151,8 @@ def replace_day_hours(
         overrides.replace_day_override(session, parish_id=editor.parish.id, day=day, times=times)
 
 
-def restore_day_hours(session: Session, *, editor: ParishEditor, day: date) -> None:
-    with track_hours_edit(session, editor=editor, day=day):
+def restore_day_hours(
+    session: Session, *, editor: ParishEditor, day: date, expected_times: list[DayTime] | None
+) -> None:
+    with track_hours_edit(session, editor=editor, day=day, expected_times=expected_times):
         overrides.delete_day_override(session, parish_id=editor.parish.id, day=day)

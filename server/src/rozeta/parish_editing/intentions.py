@@ -104,15 +104,20 @@ def validate_parsed_intentions(parsed: ParsedIntentions) -> None:
         )
 
 
-def publish_intentions(session: Session, *, editor: ParishEditor, text: str) -> None:
+def publish_intentions(
+    session: Session, *, editor: ParishEditor, text: str, expected_replaced_count: int | None = None
+) -> None:
     """Replace the intentions of each date in `text`. One rejected line refuses the whole text."""
     parsed = parse_pasted_text(text)
     validate_parsed_intentions(parsed)
     intentions = sorted(parsed.intentions, key=lambda item: (item.date, item.time))
     parish_id, dates = editor.parish.id, {item.date for item in intentions}
     lock_parish(session, parish_id=parish_id)
-    if list_stored_intentions(session, parish_id=parish_id, dates=dates) == intentions:
+    stored = list_stored_intentions(session, parish_id=parish_id, dates=dates)
+    if stored == intentions:
         return
+    replaced_count = (Counter(stored) - Counter(intentions)).total()
+    validate_expected_value(expected=expected_replaced_count, previous=replaced_count)
     bulletin.replace_intentions(session, parish_id=parish_id, intentions=intentions)
     date_range = f"{format_full_date(min(dates))} – {format_full_date(max(dates))}"
     record_edit(
@@ -167,9 +172,16 @@ def update_intention(
         record_intention_edit(session, editor, AuditAction.UPDATE, record)
 
 
-def delete_intention(session: Session, *, editor: ParishEditor, intention_id: int) -> None:
+def delete_intention(
+    session: Session,
+    *,
+    editor: ParishEditor,
+    intention_id: int,
+    expected_values: IntentionInput | None,
+) -> None:
     parish_id = editor.parish.id
     lock_parish(session, parish_id=parish_id)
     if record := session.scalar(select(Intention).filter_by(id=intention_id, parish_id=parish_id)):
+        validate_expected_value(expected=expected_values, previous=read_values(record))
         record_intention_edit(session, editor, AuditAction.DELETE, record)
         bulletin.delete_intention(session, parish_id=parish_id, intention_id=intention_id)

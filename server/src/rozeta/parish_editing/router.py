@@ -73,10 +73,17 @@ def publish_announcement(
 
 @router.delete("/parishes/{id}/announcements/{date}", status_code=204)
 def withdraw_announcement(
-    database: Database, caller: CurrentCaller, parish_id: PathId, week_of: PathDate
+    database: Database,
+    caller: CurrentCaller,
+    parish_id: PathId,
+    week_of: PathDate,
+    body: schemas.ExpectedAnnouncement | None = None,
 ) -> None:
+    expected_body = body.expected_body if body else None
     with begin_edit(database, caller, parish_id) as (session, editor):
-        announcements.withdraw_announcement(session, editor=editor, week_of=week_of)
+        announcements.withdraw_announcement(
+            session, editor=editor, week_of=week_of, expected_body=expected_body
+        )
 
 
 @router.post("/parishes/{id}/intention-preview")
@@ -90,11 +97,16 @@ def preview_intentions(
 
 @router.put("/parishes/{id}/intentions", status_code=204)
 def publish_intentions(
-    database: Database, caller: CurrentCaller, parish_id: PathId, body: schemas.PastedIntentions
+    database: Database, caller: CurrentCaller, parish_id: PathId, body: schemas.PreviewedIntentions
 ) -> None:
     """Replaces the intentions of each date in `text`. Any rejected line gives 422."""
     with begin_edit(database, caller, parish_id) as (session, editor):
-        intentions.publish_intentions(session, editor=editor, text=body.text)
+        intentions.publish_intentions(
+            session,
+            editor=editor,
+            text=body.text,
+            expected_replaced_count=body.expected_replaced_count,
+        )
 
 
 @router.post("/parishes/{id}/intentions", status_code=204)
@@ -126,10 +138,18 @@ def update_intention(
 
 @router.delete("/parishes/{id}/intentions/{intentionId}", status_code=204)
 def delete_intention(
-    database: Database, caller: CurrentCaller, parish_id: PathId, intention_id: IntentionId
+    database: Database,
+    caller: CurrentCaller,
+    parish_id: PathId,
+    intention_id: IntentionId,
+    body: schemas.ExpectedIntention | None = None,
 ) -> None:
+    values = body.expected_values if body else None
+    expected_values = IntentionInput(**dict(values)) if values else None
     with begin_edit(database, caller, parish_id) as (session, editor):
-        intentions.delete_intention(session, editor=editor, intention_id=intention_id)
+        intentions.delete_intention(
+            session, editor=editor, intention_id=intention_id, expected_values=expected_values
+        )
 
 
 @router.get("/parishes/{id}/hours/{date}")
@@ -158,16 +178,26 @@ def replace_day_hours(
 
 @router.post("/parishes/{id}/hours/{date}/confirm", status_code=204)
 def confirm_day_hours(
-    database: Database, caller: CurrentCaller, parish_id: PathId, day: PathDate
+    database: Database,
+    caller: CurrentCaller,
+    parish_id: PathId,
+    day: PathDate,
+    body: schemas.ExpectedDayTimes | None = None,
 ) -> None:
+    expected_times = body.expected_times if body else None
     with begin_edit(database, caller, parish_id) as (session, editor):
-        hours.confirm_day_hours(session, editor=editor, day=day)
+        hours.confirm_day_hours(session, editor=editor, day=day, expected_times=expected_times)
 
 
 @router.delete("/parishes/{id}/hours/{date}", status_code=204)
 def restore_day_hours(
-    database: Database, caller: CurrentCaller, parish_id: PathId, day: PathDate
+    database: Database,
+    caller: CurrentCaller,
+    parish_id: PathId,
+    day: PathDate,
+    body: schemas.ExpectedDayTimes | None = None,
 ) -> None:
     """Returns `date` to the weekly times. A feast becomes unconfirmed again."""
+    expected_times = body.expected_times if body else None
     with begin_edit(database, caller, parish_id) as (session, editor):
-        hours.restore_day_hours(session, editor=editor, day=day)
+        hours.restore_day_hours(session, editor=editor, day=day, expected_times=expected_times)

@@ -23,8 +23,18 @@ class AnnouncementText(Schema):
     expected_body: str | None = None
 
 
+class ExpectedAnnouncement(Schema):
+    expected_body: str | None = None
+
+
 class PastedIntentions(Schema):
     text: str = Field(max_length=MAX_PASTE_LENGTH)
+
+
+class PreviewedIntentions(PastedIntentions):
+    """`expectedReplacedCount` is the sum of the preview's `replacedCount` values."""
+
+    expected_replaced_count: int | None = None
 
 
 class IntentionValues(Schema):
@@ -36,6 +46,10 @@ class IntentionValues(Schema):
 class IntentionUpdate(IntentionValues):
     """`expectedValues` are the stored values that the edit started from."""
 
+    expected_values: IntentionValues | None = None
+
+
+class ExpectedIntention(Schema):
     expected_values: IntentionValues | None = None
 
 
@@ -81,6 +95,10 @@ class DayTimes(Schema):
     """`expectedTimes` are the day's times that the edit started from."""
 
     times: list[DayTime] = Field(max_length=MAX_DAY_TIME_COUNT)
+    expected_times: list[DayTime] | None = None
+
+
+class ExpectedDayTimes(Schema):
     expected_times: list[DayTime] | None = None
 
 

@@ -28,7 +28,8 @@ function omitDraft({ drafts }: DraftState, omittedKey: string): DraftState['draf
 
 /** Updates the store at once, and rejects when the write to the device fails. */
 export async function saveDraft(key: string, text: string, publishedText?: string): Promise<void> {
-  const baseText = useDraftStore.getState().drafts[key]?.baseText ?? publishedText;
+  const draft = useDraftStore.getState().drafts[key];
+  const baseText = draft ? draft.baseText : publishedText;
   await useDraftStore.setState((state) => ({
     drafts: { ...omitDraft(state, key), [key]: { text, baseText, savedAt: Date.now() } },
   }));

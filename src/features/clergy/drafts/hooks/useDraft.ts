@@ -16,7 +16,8 @@ export function useDraft(name: string, publishedText?: string) {
 
   return {
     text: draft?.text,
-    baseText: draft?.baseText,
+    // The first release stored no `baseText`, so any published text may be newer than its draft.
+    baseText: draft && (draft.baseText ?? ''),
     hasSaveFailed,
     saveText(text: string) {
       if (!key) return;

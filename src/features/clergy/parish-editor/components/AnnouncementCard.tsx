@@ -14,7 +14,7 @@ import { formatDate } from '@/i18n/format';
 import { withdrawAnnouncement, type Announcement } from '@/services/api/generated';
 import { spacing } from '@/theme';
 
-import { useParishMutation } from '../hooks/useParishMutation';
+import { isConflictError, useParishMutation } from '../hooks/useParishMutation';
 import { ConfirmButton } from './ConfirmButton';
 
 const EXCERPT_LENGTH = 110;
@@ -39,12 +39,21 @@ export function AnnouncementCard({ announcement, onCorrect }: AnnouncementCardPr
   const title = t('parishEditor.announcements.sunday', { date: formatDate(weekOf, 'dayMonth') });
 
   const withdrawText = () => {
+    const hadDraft = draft.text !== undefined;
     // Saved first, because a request that times out may still delete the only copy.
     draft.saveText(draft.text ?? body);
-    mutation.mutate({
-      request: (options) => withdrawAnnouncement(parishId, weekOf, options),
-      successMessage: t('parishEditor.announcements.withdrawn'),
-    });
+    mutation.mutate(
+      {
+        request: (options) =>
+          withdrawAnnouncement(parishId, weekOf, { expectedBody: body }, options),
+        successMessage: t('parishEditor.announcements.withdrawn'),
+      },
+      {
+        onError: (error) => {
+          if (isConflictError(error) && !hadDraft) draft.discardText();
+        },
+      },
+    );
   };
 
   return (

@@ -8,11 +8,18 @@ export interface ConflictSheetProps {
   mutation: ParishMutation;
   /** What is published now. Absent when the item was deleted. */
   publishedText?: string | null;
+  /** For a write that is no save, such as a deletion. */
+  overwriteLabel?: string;
   onOverwrite: () => void;
 }
 
-/** After a stale save, shows the other editor's version and asks whether to replace it. */
-export function ConflictSheet({ mutation, publishedText, onOverwrite }: ConflictSheetProps) {
+/** After a stale write, shows the other editor's version and asks whether to replace it. */
+export function ConflictSheet({
+  mutation,
+  publishedText,
+  overwriteLabel,
+  onOverwrite,
+}: ConflictSheetProps) {
   const { t } = useTranslation();
 
   return (
@@ -25,7 +32,7 @@ export function ConflictSheet({ mutation, publishedText, onOverwrite }: Conflict
           ? `${t('parishEditor.conflict.changed')}\n\n${publishedText}`
           : t('parishEditor.conflict.deleted')
       }
-      confirmLabel={t('parishEditor.conflict.overwrite')}
+      confirmLabel={overwriteLabel ?? t('parishEditor.conflict.overwrite')}
       cancelLabel={t('parishEditor.conflict.cancel')}
       onConfirm={onOverwrite}
     />

@@ -60,7 +60,8 @@ export function DayHoursCard({ day, parish, onEdit }: DayHoursCardProps) {
 
   const confirmHours = () =>
     mutation.mutate({
-      request: (options) => confirmDayHours(parish.id, day.date, options),
+      request: (options) =>
+        confirmDayHours(parish.id, day.date, { expectedTimes: day.times }, options),
       successMessage: t('parishEditor.hours.confirmed', { date: formatDate(day.date, 'dayMonth') }),
     });
 

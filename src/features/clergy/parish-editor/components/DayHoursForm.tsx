@@ -98,8 +98,8 @@ export function DayHoursForm({ day, parish }: DayHoursFormProps) {
         </ControlRow>
         <DayResetButtons
           day={day}
-          parishId={parish.id}
           mutation={mutation}
+          onRestoreHours={form.restoreHours}
           onCancelMasses={form.cancelMasses}
         />
         <AppText variant="caption" color="textSecondary" align="center">
@@ -115,6 +115,7 @@ export function DayHoursForm({ day, parish }: DayHoursFormProps) {
         day={day}
         parish={parish}
         mutation={mutation}
+        overwriteLabel={form.isRestoring ? t('parishEditor.hours.restoreConfirm') : undefined}
         onOverwrite={form.overwriteHours}
       />
       <FormExitGuard isDirty={form.isDirty} isSaved={mutation.isSuccess} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { restoreDayHours, type DayHours } from '@/services/api/generated';
+import type { DayHours } from '@/services/api/generated';
 import { isCelebration } from '@/utils/massOccurrences';
 
 import type { ParishMutation } from '../hooks/useParishMutation';
@@ -8,20 +8,19 @@ import { ConfirmButton } from './ConfirmButton';
 
 interface DayResetButtonsProps {
   day: DayHours;
-  parishId: number;
   mutation: ParishMutation;
+  onRestoreHours: () => void;
   onCancelMasses: () => void;
 }
 
 /** Cancels all Masses of `day`, or removes its override. */
-export function DayResetButtons({ day, parishId, mutation, onCancelMasses }: DayResetButtonsProps) {
+export function DayResetButtons({
+  day,
+  mutation,
+  onRestoreHours,
+  onCancelMasses,
+}: DayResetButtonsProps) {
   const { t } = useTranslation();
-
-  const restoreHours = () =>
-    mutation.mutate({
-      request: (options) => restoreDayHours(parishId, day.date, options),
-      successMessage: t('parishEditor.hours.restored'),
-    });
 
   return (
     <>
@@ -37,7 +36,7 @@ export function DayResetButtons({ day, parishId, mutation, onCancelMasses }: Day
               : 'parishEditor.hours.restoreMessage',
           )}
           disabled={mutation.isPending}
-          onConfirm={restoreHours}
+          onConfirm={onRestoreHours}
         />
       )}
       {day.times.some(isCelebration) && (

@@ -48,11 +48,13 @@ export function IntentionForm({ parishId, initialDate, publishedIntention }: Int
   };
   const [values, setValues] = useState(initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
   const timeError = findTimeError(values.time);
   const textError = values.text.trim() ? undefined : t('parishEditor.intentions.textRequired');
 
   const saveIntention = (replacedIntention?: Intention) => {
     setIsSubmitted(true);
+    setIsDeleting(false);
     const time = parseTimeInput(values.time);
     if (!time || timeError || textError) return;
     mutation.mutate({
@@ -67,6 +69,21 @@ export function IntentionForm({ parishId, initialDate, publishedIntention }: Int
           : createIntention(parishId, { ...values, time }, options),
       successMessage: t('parishEditor.intentions.saved'),
     });
+  };
+
+  const removeIntention = (removedIntention: Intention) => {
+    setIsDeleting(true);
+    const expectedValues = getValues(removedIntention);
+    mutation.mutate({
+      request: (options) =>
+        deleteIntention(parishId, removedIntention.id, { expectedValues }, options),
+      successMessage: t('parishEditor.intentions.deleted'),
+    });
+  };
+
+  const overwriteIntention = () => {
+    if (isDeleting && intention) removeIntention(publishedIntention ?? intention);
+    else saveIntention(publishedIntention);
   };
 
   return (
@@ -97,12 +114,7 @@ export function IntentionForm({ parishId, initialDate, publishedIntention }: Int
             confirmLabel={t('parishEditor.intentions.deleteConfirm')}
             message={intention.text}
             disabled={mutation.isPending}
-            onConfirm={() =>
-              mutation.mutate({
-                request: (options) => deleteIntention(parishId, intention.id, options),
-                successMessage: t('parishEditor.intentions.deleted'),
-              })
-            }
+            onConfirm={() => removeIntention(intention)}
           />
         )}
       </ScreenScroll>
@@ -114,7 +126,8 @@ export function IntentionForm({ parishId, initialDate, publishedIntention }: Int
       <ConflictSheet
         mutation={mutation}
         publishedText={publishedIntention && describeIntention(publishedIntention)}
-        onOverwrite={() => saveIntention(publishedIntention)}
+        overwriteLabel={isDeleting ? t('parishEditor.intentions.deleteConfirm') : undefined}
+        onOverwrite={overwriteIntention}
       />
       <FormExitGuard
         isDirty={JSON.stringify(values) !== JSON.stringify(initialValues)}

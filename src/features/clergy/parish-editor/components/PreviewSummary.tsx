@@ -7,6 +7,10 @@ import type { IntentionPreview, PreviewDay } from '@/services/api/generated';
 
 const MAX_LISTED_START_COUNT = 4;
 
+export function countReplacedIntentions(days: PreviewDay[]): number {
+  return days.reduce((total, day) => total + day.replacedCount, 0);
+}
+
 function listUnscheduledStarts(days: PreviewDay[]): string[] {
   return days.flatMap(({ date, masses }) =>
     masses
@@ -34,7 +38,7 @@ export function PreviewSummary({
     );
 
   const starts = listUnscheduledStarts(days);
-  const replacedCount = days.reduce((total, day) => total + day.replacedCount, 0);
+  const replacedCount = countReplacedIntentions(days);
   const details = [
     `${formatDateRange({ startDate, endDate })} ${endDate.slice(0, 4)}`,
     replacedCount > 0 && t('parishEditor.preview.replaced', { count: replacedCount }),

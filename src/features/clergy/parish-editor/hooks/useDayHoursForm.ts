@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/components';
-import { replaceDayHours, type DayHours, type DayTime } from '@/services/api/generated';
+import {
+  replaceDayHours,
+  restoreDayHours,
+  type DayHours,
+  type DayTime,
+} from '@/services/api/generated';
 import { isCelebration } from '@/utils/massOccurrences';
 
 import { convertEntry, createEntries, findEntryErrors, type TimeEntry } from '../timeEntries';
@@ -14,14 +19,24 @@ export function useDayHoursForm(parishId: number, day: DayHours) {
   const mutation = useParishMutation({ hasInlineError: true });
   const [edit, setEdit] = useState<{ baseDay: DayHours; entries: TimeEntry[] }>();
   const [sentTimes, setSentTimes] = useState(day.times);
+  const [isRestoring, setIsRestoring] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { baseDay, entries } = edit ?? { baseDay: day, entries: createEntries(day) };
 
   const sendTimes = (times: DayTime[], expectedTimes: DayTime[]) => {
     setSentTimes(times);
+    setIsRestoring(false);
     mutation.mutate({
       request: (options) => replaceDayHours(parishId, day.date, { times, expectedTimes }, options),
       successMessage: t('parishEditor.hours.saved'),
+    });
+  };
+
+  const sendRestoration = (expectedTimes: DayTime[]) => {
+    setIsRestoring(true);
+    mutation.mutate({
+      request: (options) => restoreDayHours(parishId, day.date, { expectedTimes }, options),
+      successMessage: t('parishEditor.hours.restored'),
     });
   };
 
@@ -29,6 +44,7 @@ export function useDayHoursForm(parishId: number, day: DayHours) {
     mutation,
     entries,
     isSubmitted,
+    isRestoring,
     isDirty: JSON.stringify(entries) !== JSON.stringify(createEntries(baseDay)),
     updateEntries(update: (current: TimeEntry[]) => TimeEntry[]) {
       setEdit((current) => ({ baseDay, entries: update(current?.entries ?? entries) }));
@@ -42,8 +58,10 @@ export function useDayHoursForm(parishId: number, day: DayHours) {
     /** Keeps confession and adoration. */
     cancelMasses() {
       const devotions = day.times.filter((item) => !isCelebration(item));
-      sendTimes(devotions, day.times);
+      sendTimes(devotions, baseDay.times);
     },
-    overwriteHours: () => sendTimes(sentTimes, day.times),
+    restoreHours: () => sendRestoration(baseDay.times),
+    overwriteHours: () =>
+      isRestoring ? sendRestoration(day.times) : sendTimes(sentTimes, day.times),
   };
 }

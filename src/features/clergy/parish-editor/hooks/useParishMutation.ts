@@ -18,7 +18,7 @@ interface ParishWrite {
 }
 
 /** True when another editor has changed or deleted the item. */
-function isConflictError(error: unknown): boolean {
+export function isConflictError(error: unknown): boolean {
   const status = getErrorStatus(error);
   return status === 409 || status === 404;
 }

@@ -8,7 +8,7 @@ import { usePrivateQuery } from '@/services/session/privateRequests';
 import type { ClergyScreenProps } from '@/types/routes/clergy';
 
 import { PreviewDayCard } from '../components/PreviewDayCard';
-import { PreviewSummary } from '../components/PreviewSummary';
+import { countReplacedIntentions, PreviewSummary } from '../components/PreviewSummary';
 import { PublicNamesNote } from '../components/PublicNamesNote';
 import { RejectedLineCard } from '../components/RejectedLineCard';
 import { SaveFooter } from '../components/SaveFooter';
@@ -46,10 +46,11 @@ export function IntentionPreviewScreen({
       });
   };
 
+  const expectedReplacedCount = countReplacedIntentions(preview?.days ?? []);
   const publishText = () =>
     mutation.mutate(
       {
-        request: (options) => publishIntentions(parishId, { text }, options),
+        request: (options) => publishIntentions(parishId, { text, expectedReplacedCount }, options),
         successMessage: t('parishEditor.preview.saved'),
       },
       {

@@ -7,7 +7,12 @@ import { ClergyPanelScreen } from '@/features/clergy/panel';
 import { apiMock } from '@test/apiMock';
 import { setNow } from '@test/clock';
 import { mockPanelApi } from '@test/factories/clergyPanel';
-import { createDayHours, listPutBodies, mockEditorApi } from '@test/factories/parishEditor';
+import {
+  createDayHours,
+  listDeleteBodies,
+  listPutBodies,
+  mockEditorApi,
+} from '@test/factories/parishEditor';
 import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
 
@@ -83,7 +88,7 @@ test('pasting over a draft can be undone', async () => {
 
 test('publishing sends the draft', async () => {
   apiMock.onPut(ANNOUNCEMENT_PATH).reply(204);
-  await renderPreview('Roraty');
+  await renderPreview('Roraty', 'Kolęda');
 
   await pressButton('Publish announcements');
   await screen.findByText('Announcements published');
@@ -116,6 +121,35 @@ test('withdrawing keeps the text as a draft', async () => {
   await screen.findByText('Announcements withdrawn');
 
   expect(getDraftText()).toBe('Kolęda');
+});
+
+describe('a withdrawal of a text that someone has changed', () => {
+  beforeEach(async () => {
+    apiMock.onDelete(ANNOUNCEMENT_PATH).reply(409);
+    await renderScreen(ParishEditorScreen, { params: { parishId: 1 } });
+    await pressButton('Withdraw: Sunday, 7 February');
+    await pressButton('Yes, withdraw');
+    await screen.findByText(/^Not saved/);
+  });
+
+  test('expects the text on screen', () => {
+    expect(listDeleteBodies()).toEqual([{ expectedBody: 'Kolęda' }]);
+  });
+
+  test('leaves no draft of the outdated text', () => {
+    expect(getDraftText()).toBeUndefined();
+  });
+});
+
+test('an edited draft of the first release expects no published text', async () => {
+  apiMock.onPut(ANNOUNCEMENT_PATH).reply(409);
+  useDraftStore.setState({ drafts: { [DRAFT_KEY]: { text: 'Ror', savedAt: Date.now() } } });
+  await renderPreview('Roraty', 'Kolęda');
+
+  await pressButton('Publish announcements');
+  await screen.findByText(/Parishioners now see/);
+
+  expect(listPutBodies()).toEqual([{ body: 'Roraty', expectedBody: '' }]);
 });
 
 test('a draft records the published text that it started from', async () => {

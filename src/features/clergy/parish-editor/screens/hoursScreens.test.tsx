@@ -1,11 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock } from '@test/apiMock';
 import { setNow } from '@test/clock';
 import {
   createDayHours,
   createDayTime,
+  listDeleteBodies,
   listPutBodies,
   mockEditorApi,
 } from '@test/factories/parishEditor';
@@ -181,4 +182,45 @@ test('stale hours replace the other version once the priest confirms', async () 
   await screen.findByText('Change saved');
 
   expect(listPutBodies()[1].times).toMatchObject([{ time: '18:00' }, { time: '07:00' }]);
+});
+
+test('a confirmation expects the hours on screen', async () => {
+  apiMock.onPost('/parishes/1/hours/2027-02-10/confirm').reply(409);
+  await renderHoursTab();
+
+  await pressButton(/^Confirm/);
+  await screen.findByText(/^Not saved/);
+
+  expect(apiMock.history.post[0].data).toBe(JSON.stringify({ expectedTimes: [createDayTime()] }));
+});
+
+test('cancelling the Masses expects the hours that the form started from', async () => {
+  await renderDayForm();
+  await addMorningMass();
+  await receiveConcurrentEdit();
+
+  await pressButton('Cancel all Masses');
+  await pressButton('Yes, cancel them');
+  await screen.findByText('Change saved');
+
+  expect(listPutBodies()[0].expectedTimes).toMatchObject([{ time: '18:00' }]);
+});
+
+test('a stale restoration is repeated once the priest has seen the other version', async () => {
+  apiMock.onDelete().replyOnce(409).onDelete().replyOnce(204);
+  await renderDayForm({ hasOverride: true });
+  await pressButton(/^Restore/);
+  const times = [createDayTime({ time: '17:00' })];
+  mockEditorApi({ days: [createDayHours({ hasOverride: true, times })] });
+  await pressButton(/^Yes, restore/);
+  await screen.findByText(/Parishioners now see:\s+17:00/);
+
+  await fireEvent.press(screen.getAllByRole('button', { name: /^Yes, restore/ }).at(-1));
+
+  await waitFor(() =>
+    expect(listDeleteBodies()).toMatchObject([
+      { expectedTimes: [{ time: '18:00' }] },
+      { expectedTimes: [{ time: '17:00' }] },
+    ]),
+  );
 });

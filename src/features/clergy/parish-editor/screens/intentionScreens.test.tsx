@@ -4,7 +4,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { saveDraft, useDraftStore } from '@/features/clergy/drafts/draftStore';
 import { apiMock } from '@test/apiMock';
 import { setNow } from '@test/clock';
-import { listPutBodies, mockEditorApi } from '@test/factories/parishEditor';
+import { listDeleteBodies, listPutBodies, mockEditorApi } from '@test/factories/parishEditor';
 import { createIntention } from '@test/factories/parishes';
 import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
@@ -114,6 +114,16 @@ test('a publication removes the pasted text from the phone', async () => {
   await waitFor(() => expect(getDraftText()).toBeUndefined());
 });
 
+test('a publication expects the replaced count of its preview', async () => {
+  apiMock.onPut('/parishes/1/intentions').reply(409);
+  await renderPreview();
+
+  await pressButton('Publish intentions');
+  await screen.findByText(/^Not saved/);
+
+  expect(listPutBodies()).toEqual([{ text: PASTED_TEXT, expectedReplacedCount: 0 }]);
+});
+
 test('a single intention can be edited', async () => {
   apiMock.onPut('/parishes/1/intentions/5').reply(204);
 
@@ -188,4 +198,22 @@ test('no overwrite is offered while the other version cannot be loaded', async (
   await screen.findByText(/^Could not send/);
 
   expect(screen.queryByText('Save my version')).toBeNull();
+});
+
+test('a stale deletion is repeated once the priest has seen the other version', async () => {
+  apiMock.onDelete().replyOnce(409).onDelete().replyOnce(204);
+  await renderScreen(IntentionFormScreen, { params: { parishId: 1, intentionId: 5 } });
+  await pressButton(/^Delete/);
+  mockEditorApi({ intentions: [{ ...INTENTION, text: 'Za Jana' }] });
+  await pressButton(/^Yes, delete/);
+  await screen.findByText(/Za Jana/);
+
+  await fireEvent.press(screen.getAllByRole('button', { name: /^Yes, delete/ }).at(-1));
+
+  await waitFor(() =>
+    expect(listDeleteBodies()).toMatchObject([
+      { expectedValues: { text: 'Za Ewę' } },
+      { expectedValues: { text: 'Za Jana' } },
+    ]),
+  );
 });
