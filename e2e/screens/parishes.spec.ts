@@ -1,10 +1,10 @@
-import { expect, test } from '../support/fixtures';
-import { denyLocation, grantLocation, serveStreamPage, storeMyParish } from '../support/parishes';
+import { test } from '../support/fixtures';
+import { denyLocation, grantLocation, storeMyParish } from '../support/parishes';
 import {
   capturePath,
   captureQueryStates,
-  captureScreen,
-  waitForContent,
+  capturePrepared,
+  replaceItems,
 } from '../support/screenshots';
 import { API_URL } from '../support/servers';
 
@@ -12,24 +12,6 @@ const pressButton = (page, name) => page.getByRole('button', { name }).first().c
 const search = (page, term) => page.getByRole('textbox').fill(term);
 const enableNearMe = (page) => page.getByRole('checkbox', { name: 'Blisko mnie' }).click();
 const setDate = (page, date) => page.clock.install({ time: `${date}T15:20:00Z` });
-
-/** Captures `path` after `prepare` has set up the page. */
-function capturePrepared(name, path, prepare, interact) {
-  captureScreen(name, async (page) => {
-    await prepare(page);
-    await page.goto(path);
-    await waitForContent(page);
-    await interact?.(page);
-  });
-}
-
-function replaceItems(page, path, mapItems) {
-  return page.route(`${API_URL}${path}*`, async (route) => {
-    const response = await route.fetch();
-    const body = await response.json();
-    await route.fulfill({ response, json: { ...body, items: mapItems(body.items) } });
-  });
-}
 
 test.describe('with a chosen parish', () => {
   test.beforeEach(({ page }) => storeMyParish(page, 1));
@@ -101,19 +83,6 @@ capturePrepared('parish-detail-imported', '/parishes/1', async (page) => {
   ]);
 });
 capturePath('parish-map', '/parishes/2/map');
-
-captureQueryStates('streams', '/streams');
-capturePrepared('streams-empty', '/streams', (page) => replaceItems(page, '/streams', () => []));
-capturePrepared('stream-player', '/streams/1', serveStreamPage);
-capturePrepared('stream-player-expanded', '/streams/1', serveStreamPage, (page) =>
-  pressButton(page, 'Pełny ekran'),
-);
-capturePrepared(
-  'stream-player-failed',
-  '/streams/1',
-  (page) => page.route('https://transmisja.example.org/**', (route) => route.abort()),
-  (page) => expect(page.getByText('Transmisja niedostępna')).toBeVisible(),
-);
 
 captureQueryStates('clergy-directory', '/clergy-directory');
 capturePath('clergy-directory-empty', '/clergy-directory', (page) => search(page, 'Gdańsk'));

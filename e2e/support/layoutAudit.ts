@@ -24,7 +24,7 @@ function findBrokenWords(texts) {
     range.setStart(node, index);
     range.setEnd(node, index + 1);
     // After a soft hyphen, the first rectangle is the hyphen's.
-    return [...range.getClientRects()].at(-1).top;
+    return [...range.getClientRects()].at(-1)?.top;
   };
 
   return texts

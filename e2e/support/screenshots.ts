@@ -116,3 +116,21 @@ export function captureQueryStates(name, path) {
     await expect(page.getByRole('button', { name: 'Spróbuj ponownie' }).first()).toBeVisible();
   });
 }
+
+/** Captures `path` after `prepare` has set up the page. */
+export function capturePrepared(name, path, prepare, interact) {
+  captureScreen(name, async (page) => {
+    await prepare(page);
+    await page.goto(path);
+    await waitForContent(page);
+    await interact?.(page);
+  });
+}
+
+export function replaceItems(page, path, mapItems) {
+  return page.route(`${API_URL}${path}*`, async (route) => {
+    const response = await route.fetch();
+    const body = await response.json();
+    await route.fulfill({ response, json: { ...body, items: mapItems(body.items) } });
+  });
+}
