@@ -61,7 +61,10 @@ test.describe('signed in', () => {
   test.beforeEach(({ page, api }) => storePriestSession(page, api));
 
   captureResponse('sign-in-expired', PANEL_PATH, 'me', (route) =>
-    route.fulfill({ status: 401, json: {} }),
+    route.fulfill({
+      status: 401,
+      json: { code: 'unauthorized', message: 'The token has expired.' },
+    }),
   );
   captureQueryStates('panel', PANEL_PATH);
   captureResponse('panel-empty', PANEL_PATH, '{obligations,name-days}', respondWithoutItems);
@@ -73,6 +76,14 @@ test.describe('signed in', () => {
     captureResponse(`panel-${name}-empty`, `${PANEL_PATH}/${name}`, resource, respondWithoutItems);
   }
 
+  capturePath('panel-address-book-no-match', `${PANEL_PATH}/address-book`, (page) =>
+    page.getByLabel('Nazwisko lub parafia').fill('xyz'),
+  );
+  capturePath('panel-certificates-download-failed', `${PANEL_PATH}/certificates`, async (page) => {
+    await page.route(`${API_URL}/certificates/*/file`, (route) => route.abort());
+    await clickButton(page, 'Celebret');
+    await expect(page.getByText('Nie udało się pobrać pliku')).toBeVisible();
+  });
   capturePath('panel-materials', `${PANEL_PATH}/formation`, (page) =>
     page.getByRole('radio', { name: 'Materiały' }).click(),
   );

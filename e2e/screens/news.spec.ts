@@ -39,13 +39,18 @@ capturePath('news-category', '/news', async (page) => {
 
 captureQueryStates('article', '/articles/1');
 capturePath('article-missing', '/articles/999999');
-captureScreen('article-table', (page, api) =>
-  openFixture(page, api, '/articles', PILGRIMAGE_TITLE),
-);
+captureScreen('article-table', async (page, api) => {
+  await openFixture(page, api, '/articles', PILGRIMAGE_TITLE);
+  await page
+    .getByTestId('horizontal-scroll')
+    .evaluate((table) => table.scrollIntoView({ block: 'center' }));
+});
 captureScreen('article-saved', (page, api) => saveArticle(page, api, /Tysiąc młodych/));
 captureScreen('article-withdrawn', async (page, api) => {
   await saveArticle(page, api, LETTER_TITLE);
-  await page.route(`${API_URL}/articles/*`, (route) => route.fulfill({ status: 404, json: {} }));
+  await page.route(`${API_URL}/articles/*`, (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found', message: 'Article not found.' } }),
+  );
   await page.reload();
   await expect(page.getByText('Artykuł został wycofany')).toBeVisible();
 });
@@ -72,6 +77,17 @@ capturePath('events-calendar-offline', '/events', async (page) => {
   await setOffline(page, true);
 });
 captureQueryStates('event', '/events/4');
+for (const [status, field, label] of [
+  ['ongoing', 'start', 'Trwa teraz'],
+  ['ended', 'end', 'Zakończone'],
+]) {
+  captureScreen(`event-${status}`, async (page, api) => {
+    const event = await (await api.get('/events/4')).json();
+    await page.clock.install({ time: Date.parse(event[field]) + 60_000 });
+    await page.goto('/events/4');
+    await expect(page.getByText(label)).toBeVisible();
+  });
+}
 
 capturePath('settings', '/settings');
 capturePath('settings-denied', '/settings', async (page) => {

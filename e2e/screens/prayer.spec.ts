@@ -1,8 +1,10 @@
 import { storeMyParish } from '../support/parishes';
 import {
   capturePath,
+  capturePrepared,
   captureQueryStates,
   captureScreen,
+  replaceItems,
   waitForContent,
 } from '../support/screenshots';
 import { API_URL } from '../support/servers';
@@ -22,7 +24,19 @@ async function writeResolution(page) {
     .fill('Zadzwonię wieczorem do cioci Marysi i wysłucham jej bez pośpiechu.');
 }
 
+function overrideFormularies(page, overrides) {
+  return replaceItems(page, '/day-bundles', (bundles) =>
+    bundles.map((bundle) => ({
+      ...bundle,
+      formularies: bundle.formularies.map((formulary) => ({ ...formulary, ...overrides })),
+    })),
+  );
+}
+
 captureQueryStates('lectio', '/lectio?date=2027-02-03');
+capturePrepared('lectio-no-gospel', '/lectio', (page) =>
+  overrideFormularies(page, { sections: [] }),
+);
 capturePath('lectio-meditation', '/lectio', (page) => advanceSteps(page, 1));
 capturePath('lectio-prayer', '/lectio', (page) => advanceSteps(page, 2));
 capturePath('lectio-silence', '/lectio', (page) => advanceSteps(page, 3));
@@ -65,6 +79,9 @@ capturePath('explanation', '/explanations/1');
 capturePath('explanation-missing', '/explanations/999');
 
 captureQueryStates('liturgy-helper', '/liturgy-helper?date=2027-02-03');
+capturePrepared('liturgy-helper-unpublished', '/liturgy-helper', (page) =>
+  overrideFormularies(page, { massIntro: null, prayersOfFaithful: [] }),
+);
 capturePath('liturgy-helper-good-friday', '/liturgy-helper?date=2027-03-26');
 
 captureQueryStates('calendar', '/calendar');

@@ -22,6 +22,8 @@ export interface DaySelectionProps {
   renderMarker?: (date: string, isSelected: boolean) => ReactNode;
   /** Says in words what the marker shows. */
   describeDate?: (date: string) => string | undefined;
+  /** A holy day of obligation takes Sunday's colour. */
+  isHolyDay?: (date: string) => boolean;
 }
 
 interface DayCellProps extends DaySelectionProps {
@@ -60,13 +62,14 @@ export function DayCell({
   minDate = date,
   renderMarker,
   describeDate,
+  isHolyDay,
 }: DayCellProps) {
   const { isWeekWrapped } = useLayout();
   const isSelected = date === selectedDate;
   const unselectedFill = date === useToday() ? 'accentContainer' : undefined;
   const color = isSelected
     ? SELECTED_TEXT_COLORS[selectionColor]
-    : getDayColor(date, 'textPrimary');
+    : getDayColor(date, isHolyDay?.(date) ? 'textRubric' : 'textPrimary');
   // An arch holds two lines only up to this scale of the number.
   const maxScale = isWeekdayShown && !isWeekWrapped ? 1.1 : undefined;
   const label = [formatDate(date, 'weekdayDayMonth'), describeDate?.(date)]

@@ -12,6 +12,7 @@ import {
   useQueryContent,
 } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
+import { formatDate } from '@/i18n/format';
 import { useSettingsStore } from '@/services/settings/settingsStore';
 import { createStyles, radius, spacing, typography } from '@/theme';
 import type { ClergyScreenProps } from '@/types/routes/clergy';
@@ -30,8 +31,8 @@ export function AnnouncementEditorScreen({
   const bottomInset = useBottomInset();
   const textScale = useSettingsStore((settings) => settings.textScale);
   const { text, draft, query } = useAnnouncementText(route.params.sunday);
-  // Unlike the rest of the panel, the editor stays open when the connection drops.
-  const { fallback } = useQueryContent({ query });
+  // `fallback` shows only without `text`, so the editor stays open when the connection drops.
+  const { fallback } = useQueryContent({ query, requiresConnection: true });
   const { fontSize, lineHeight } = typography.body;
 
   return (
@@ -55,6 +56,11 @@ export function AnnouncementEditorScreen({
           <ScreenScroll>{fallback}</ScreenScroll>
         ) : (
           <View style={[styles.editor, { paddingBottom: bottomInset + spacing.sm }]}>
+            <AppText variant="label" maxScale={1.5}>
+              {t('parishEditor.announcements.sunday', {
+                date: formatDate(route.params.sunday, 'dayMonth'),
+              })}
+            </AppText>
             <TextInput
               aria-label={t('clergy.announcements.text')}
               multiline

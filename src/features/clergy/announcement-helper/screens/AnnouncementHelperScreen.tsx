@@ -37,6 +37,7 @@ export function AnnouncementHelperScreen({
   const hasDraft = draft.text !== undefined;
   const isPublished = Boolean(template?.publishedBody);
   const textDocument = template && createAnnouncementDocument(template, text);
+  const pasteButton = parishId !== null && <PasteButton draft={draft} />;
 
   return (
     <Screen>
@@ -53,16 +54,22 @@ export function AnnouncementHelperScreen({
                 label={t('clergy.announcements.edit')}
                 onPress={() => navigation.navigate('AnnouncementEditor', { sunday })}
               />
-              <SharePdfButton textDocument={textDocument} />
+              {!isLargeText && <SharePdfButton textDocument={textDocument} />}
             </ControlRow>
-            {parishId !== null && <PasteButton draft={draft} />}
-            {isLargeText && <DocumentActions textDocument={textDocument} />}
+            {!isLargeText && pasteButton}
             <AnnouncementPreview
               title={textDocument.title}
               text={text}
               isDraft={hasDraft}
               isPublished={isPublished}
             />
+            {isLargeText && (
+              <>
+                {pasteButton}
+                <SharePdfButton textDocument={textDocument} />
+                <DocumentActions textDocument={textDocument} />
+              </>
+            )}
             <RestoreTemplateButton
               hasDraft={hasDraft}
               isPublished={isPublished}

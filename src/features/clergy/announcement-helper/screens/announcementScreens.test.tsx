@@ -8,6 +8,7 @@ import { setNow } from '@test/clock';
 import { mockPanelApi, setSession } from '@test/factories/clergyPanel';
 import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
+import { setWindow } from '@test/window';
 
 import { AnnouncementEditorScreen } from './AnnouncementEditorScreen';
 import { AnnouncementHelperScreen } from './AnnouncementHelperScreen';
@@ -120,4 +121,25 @@ test('a draft that cannot be written says so', async () => {
   await typeDraft('Mój tekst');
 
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+});
+
+test('the editor names its Sunday', async () => {
+  await typeDraft('Mój tekst');
+
+  expect(screen.getByText('Sunday, 7 February')).toBeOnTheScreen();
+});
+
+test('at large text only Edit precedes the preview', async () => {
+  setWindow({ fontScale: 1.5 });
+  await renderScreen(AnnouncementHelperScreen);
+
+  const texts = await screen.findAllByText(/^(Edit|Template|Share PDF|Copy|Print)$/);
+
+  expect(texts.map(({ props }) => props.children)).toEqual([
+    'Edit',
+    'Template',
+    'Share PDF',
+    'Copy',
+    'Print',
+  ]);
 });

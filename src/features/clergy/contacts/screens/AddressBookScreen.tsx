@@ -15,6 +15,7 @@ export function AddressBookScreen() {
   const deferredTerm = useDeferredValue(searchTerm);
   const contacts = contactsQuery.data?.items;
   const index = useMemo(() => buildClergyIndex(contacts ?? []), [contacts]);
+  const emptyState = contacts?.length ? 'noMatches' : 'empty';
 
   return (
     <Screen>
@@ -34,9 +35,9 @@ export function AddressBookScreen() {
         getKey={(contact) => contact.id}
         renderItem={(contact) => <ContactCard contact={contact} />}
         empty={{
-          icon: 'magnifying-glass',
-          title: t('clergy.addressBook.emptyTitle'),
-          message: t('clergy.addressBook.emptyMessage'),
+          icon: emptyState === 'empty' ? 'users' : 'magnifying-glass',
+          title: t(`clergy.addressBook.${emptyState}Title`),
+          message: t(`clergy.addressBook.${emptyState}Message`),
         }}
       />
     </Screen>

@@ -47,3 +47,19 @@ test('name days offer Call only for a priest with a phone', async () => {
   expect(buttons).toHaveLength(1);
   expect(buttons[0]).toHaveAccessibleName('Call Łukasz Żak, 600 100 200');
 });
+
+test('an empty address book says who adds the contacts', async () => {
+  apiMock.onGet('/clergy').reply(200, createList([]));
+
+  await renderScreen(AddressBookScreen);
+
+  expect(await screen.findByText(/when the curia adds them/)).toBeOnTheScreen();
+});
+
+test('a search without a match advises a spelling check', async () => {
+  await renderScreen(AddressBookScreen);
+
+  await fireEvent.changeText(screen.getByLabelText('Name or parish'), 'xyz');
+
+  expect(await screen.findByText(/^Check the spelling/)).toBeOnTheScreen();
+});

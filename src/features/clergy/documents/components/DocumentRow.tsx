@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { AppPressable, ArchIcon, Icon, ListRow } from '@/components';
-import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/theme';
 
 import { useOpenDocumentMutation } from '../hooks/useOpenDocumentMutation';
@@ -17,7 +16,6 @@ interface DocumentRowProps extends PrivateDocument {
 export function DocumentRow({ title, fileUrl, label = title, subtitle }: DocumentRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isLargeText } = useLayout();
   const { mutate: openDocument, isPending: isDownloading } = useOpenDocumentMutation();
   const statusIcon = isDownloading ? (
     <ActivityIndicator aria-hidden color={colors.textPrimary} />
@@ -41,7 +39,7 @@ export function DocumentRow({ title, fileUrl, label = title, subtitle }: Documen
             ? t('clergy.documents.downloading')
             : ['PDF', subtitle].filter(Boolean).join(' · ')
         }
-        trailing={!isLargeText && statusIcon}
+        trailing={statusIcon}
       />
     </AppPressable>
   );

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, ArchTile, SurfaceCard } from '@/components';
+import { AppText, ArchTile, Icon, SkeletonBlock, SurfaceCard } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 import { createStyles, radius, spacing } from '@/theme';
 
 import type { TileBadge } from '../hooks/useTileBadges';
 import type { PARISH_EDITOR_TILE, Tile } from '../tiles';
-
-export const TILE_HEIGHT = 138;
 
 interface PanelTileProps {
   tile: Tile | typeof PARISH_EDITOR_TILE;
@@ -32,7 +30,7 @@ export function PanelTile({ tile, subtitle, badge, isFullWidth, onPress }: Panel
       onPress={onPress}
       style={isFullWidth ? styles.fullWidthTile : styles.tile}
     >
-      {!(isLargeText && subtitle) && (
+      {!(isLargeText && isFullWidth) && (
         <ArchTile icon={tile.icon} palette={tile.palette} width={isFullWidth ? 44 : 60} />
       )}
       <View style={isFullWidth ? styles.fullWidthLabel : styles.label}>
@@ -52,6 +50,18 @@ export function PanelTile({ tile, subtitle, badge, isFullWidth, onPress }: Panel
           </AppText>
         </View>
       )}
+      {isFullWidth && <Icon name="caret-right" size={20} color="textSecondary" />}
+    </SurfaceCard>
+  );
+}
+
+export function PanelTileSkeleton({ isFullWidth }: Pick<PanelTileProps, 'isFullWidth'>) {
+  const styles = useStyles();
+
+  return (
+    <SurfaceCard style={isFullWidth ? styles.fullWidthTile : [styles.tile, styles.skeleton]}>
+      {!isFullWidth && <SkeletonBlock width={60} height={72} />}
+      <SkeletonBlock width="70%" height={isFullWidth ? 36 : 14} />
     </SurfaceCard>
   );
 }
@@ -59,7 +69,7 @@ export function PanelTile({ tile, subtitle, badge, isFullWidth, onPress }: Panel
 const useStyles = createStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    minHeight: TILE_HEIGHT,
+    minHeight: 138,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: 2,
@@ -72,6 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     padding: spacing.md,
   },
+  skeleton: { gap: spacing.lg },
   label: { flexGrow: 1, justifyContent: 'center' },
   fullWidthLabel: { flex: 1 },
   badge: {

@@ -1,12 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import {
-  HERO_OVERLAP,
-  HeroScreen,
-  SkeletonBlock,
-  SkeletonGroup,
-  useQueryContent,
-} from '@/components';
+import { HERO_OVERLAP, HeroScreen, SkeletonGroup, useQueryContent } from '@/components';
 import { ObligationReminder, usePendingObligations } from '@/features/clergy/obligations';
 import { SignOutButton } from '@/features/clergy/sign-in';
 import { PRIVATE_QUERY_KEY } from '@/services/session/sessionStore';
@@ -15,7 +9,7 @@ import { spacing } from '@/theme';
 import type { ClergyScreenProps } from '@/types/routes/clergy';
 
 import { PanelHero } from '../components/PanelHero';
-import { PanelTile, TILE_HEIGHT } from '../components/PanelTile';
+import { PanelTile, PanelTileSkeleton } from '../components/PanelTile';
 import { ParishEditorTile } from '../components/ParishEditorTile';
 import { TileGrid } from '../components/TileGrid';
 import { useTileBadges } from '../hooks/useTileBadges';
@@ -32,7 +26,9 @@ export function ClergyPanelScreen({ navigation }: ClergyScreenProps<'ClergyPanel
     requiresConnection: true,
     skeleton: (
       <SkeletonGroup>
-        <TileGrid renderTile={() => <SkeletonBlock height={TILE_HEIGHT} />} />
+        <TileGrid
+          renderTile={(_, isFullWidth) => <PanelTileSkeleton isFullWidth={isFullWidth} />}
+        />
       </SkeletonGroup>
     ),
   });

@@ -15,6 +15,7 @@ export function RetreatCard({ retreat }: { retreat: Retreat }) {
   const dateRange = formatDateRange({ startDate: retreat.start, endDate: retreat.end });
   const year = retreat.end.slice(0, 4);
   const yearSuffix = useToday().startsWith(year) ? '' : ` ${year}`;
+  const isFull = retreat.registered >= retreat.capacity;
 
   return (
     <SurfaceCard style={styles.card}>
@@ -35,6 +36,11 @@ export function RetreatCard({ retreat }: { retreat: Retreat }) {
           title={t('clergy.retreats.waitlist')}
           message={t('clergy.retreats.waitlistPosition', { position: retreat.waitlistPosition })}
         />
+      )}
+      {retreat.isOpen && isFull && retreat.myRegistration === 'none' && (
+        <AppText variant="bodySmall" color="warning">
+          {t('clergy.retreats.full')}
+        </AppText>
       )}
       {retreat.isOpen && <RegistrationButton retreat={retreat} />}
     </SurfaceCard>

@@ -57,3 +57,16 @@ test('a confirmed Cancel frees the seat', async () => {
 
   expect(await screen.findByText('Taken: 19 of 20')).toBeOnTheScreen();
 });
+
+test.each([
+  [{ registered: 20 }, 1],
+  [{ registered: 19 }, 0],
+  [{ myRegistration: 'registered' }, 0],
+  [{ isOpen: false }, 0],
+])('a retreat of 20 seats with %j has %d waitlist notices', async (overrides, expectedCount) => {
+  mockRetreat(overrides);
+  await renderScreen(RetreatsScreen);
+  await screen.findByText('Rekolekcje');
+
+  expect(screen.queryAllByText(/^No seats are left/)).toHaveLength(expectedCount);
+});

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, ArchTile, GradientSurface, LightRays, type IconName } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
 import type { EventType } from '@/services/api/generated';
 import { motif, radius, spacing, type PaletteName } from '@/theme';
 
@@ -18,14 +19,17 @@ const TYPE_ARTWORK: Record<EventType, { icon: IconName; palette: PaletteName }> 
 
 export function EventBanner({ event }: { event: DatedEvent }) {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const artwork = TYPE_ARTWORK[event.type] ?? TYPE_ARTWORK.other;
 
   return (
     <GradientSurface style={styles.banner}>
-      <View style={styles.artwork}>
-        <LightRays color={motif.palette[artwork.palette].bright} glowRadius={80} />
-        <ArchTile width={84} {...artwork} />
-      </View>
+      {!isShort && (
+        <View testID="artwork" style={styles.artwork}>
+          <LightRays color={motif.palette[artwork.palette].bright} glowRadius={80} />
+          <ArchTile width={84} {...artwork} />
+        </View>
+      )}
       <AppText variant="overline" color="onBrandAccent" align="center">
         {t(`news.events.types.${event.type}`)}
       </AppText>

@@ -16,9 +16,8 @@ export function EventListView({ controls, isIncluded }: EventViewProps) {
   const { t } = useTranslation();
   const nowMs = toEpochMilliseconds(useNow());
   const query = useEventsQuery();
-  const events = query.data?.filter(
-    (event) => isIncluded(event) && getEventStatus(event, nowMs) !== 'ended',
-  );
+  const currentEvents = query.data?.filter((event) => getEventStatus(event, nowMs) !== 'ended');
+  const events = currentEvents?.filter(isIncluded);
 
   const renderEvent = (event: DatedEvent, index: number) => {
     const isFirstOfMonth =
@@ -44,7 +43,9 @@ export function EventListView({ controls, isIncluded }: EventViewProps) {
       empty={{
         icon: 'flag',
         title: t('news.events.emptyTitle'),
-        message: t('news.events.emptyMessage'),
+        message: t(
+          currentEvents?.length ? 'news.events.emptyTypeMessage' : 'news.events.emptyMessage',
+        ),
       }}
     />
   );

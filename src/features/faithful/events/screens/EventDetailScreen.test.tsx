@@ -4,6 +4,7 @@ import { openURL } from 'expo-linking';
 import { apiMock } from '@test/apiMock';
 import { createEvent } from '@test/factories/news';
 import { renderScreen } from '@test/renderScreen';
+import { setWindow } from '@test/window';
 
 import { EventDetailScreen } from './EventDetailScreen';
 
@@ -54,4 +55,15 @@ test("an event of a later server's type opens", async () => {
   await openEvent({ type: 'concert' });
 
   expect(screen.getByText('Rekolekcje dla małżeństw')).toBeOnTheScreen();
+});
+
+test.each([
+  [844, 1],
+  [400, 0],
+])('the banner at height %d has %d drawings', async (height, expectedCount) => {
+  setWindow({ height });
+
+  await openEvent();
+
+  expect(screen.queryAllByTestId('artwork')).toHaveLength(expectedCount);
 });

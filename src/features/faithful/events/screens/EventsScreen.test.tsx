@@ -46,6 +46,12 @@ test('the type filter hides other types', async () => {
   expect(screen.getByText('Rekolekcje dla małżeństw')).toBeOnTheScreen();
 });
 
+test('a type without events advises another type', async () => {
+  await fireEvent.press(screen.getByRole('radio', { name: 'Formation' }));
+
+  expect(screen.getByText(/^Choose another type/)).toBeOnTheScreen();
+});
+
 test('the calendar marks every day of a multi-day event', async () => {
   await fireEvent.press(screen.getByRole('radio', { name: 'Calendar' }));
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, ArchTile, GradientSurface, Paragraphs, SurfaceCard } from '@/components';
 import { FormularyPicker } from '@/features/faithful/readings';
+import { useLayout } from '@/hooks/useLayout';
 import type { DayBundle } from '@/services/api/generated';
 import { radius, spacing } from '@/theme';
 
@@ -22,12 +23,15 @@ function MeditationQuestions({ questions }: { questions: string[] }) {
 
 function PrayerPrompt({ text }: { text: string | undefined }) {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
 
   return (
     <>
-      <View style={styles.artwork}>
-        <ArchTile icon="hands-praying" palette="navy" width={144} />
-      </View>
+      {!isShort && (
+        <View testID="artwork" style={styles.artwork}>
+          <ArchTile icon="hands-praying" palette="navy" width={144} />
+        </View>
+      )}
       {text ? (
         <SurfaceCard>
           <AppText variant="overline" color="textRubric">

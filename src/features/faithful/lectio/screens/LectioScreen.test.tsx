@@ -10,7 +10,9 @@ import {
   mockBundles,
 } from '@test/factories/liturgy';
 import { renderScreen } from '@test/renderScreen';
+import { setWindow } from '@test/window';
 
+import { StepContent } from '../components/StepContent';
 import { saveResolution } from '../resolutionStore';
 import { LectioScreen } from './LectioScreen';
 import { ResolutionsScreen } from './ResolutionsScreen';
@@ -96,4 +98,23 @@ test("Android's back button returns to the previous step", async () => {
   await act(() => addListener.mock.lastCall[1]());
 
   expect(screen.getByRole('heading', { name: 'Silence' })).toBeOnTheScreen();
+});
+
+test.each([
+  [844, 1],
+  [400, 0],
+])('Prayer at height %d has %d drawings', async (height, expectedCount) => {
+  setWindow({ height });
+
+  await renderScreen(() => <StepContent step="prayer" bundle={createBundle()} />);
+
+  expect(screen.queryAllByTestId('artwork')).toHaveLength(expectedCount);
+});
+
+test('an empty list of resolutions starts Lectio Divina', async () => {
+  const { onNavigate } = await renderScreen(ResolutionsScreen);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Start Lectio Divina' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Lectio', undefined);
 });

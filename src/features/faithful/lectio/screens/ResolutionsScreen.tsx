@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -16,6 +17,7 @@ import { listResolutions, useResolutionsByDate } from '../resolutionStore';
 
 export function ResolutionsScreen() {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const resolutions = listResolutions(useResolutionsByDate());
   const paddingBottom = useBottomInset();
 
@@ -40,9 +42,17 @@ export function ResolutionsScreen() {
             icon="feather"
             title={t('prayer.lectio.history.empty.title')}
             message={t('prayer.lectio.history.empty.message')}
+            action={{
+              label: t('prayer.lectio.history.empty.action'),
+              onPress: () => navigate('Lectio'),
+            }}
           />
         }
-        contentContainerStyle={{ paddingHorizontal: spacing.screenPadding, paddingBottom }}
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingHorizontal: spacing.screenPadding,
+          paddingBottom,
+        }}
       />
     </Screen>
   );

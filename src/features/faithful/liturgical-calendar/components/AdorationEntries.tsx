@@ -13,6 +13,7 @@ import {
   StateView,
   useBottomInset,
 } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
 import type { LiturgicalDay } from '@/services/api/generated';
 import { motif, radius, spacing } from '@/theme';
 
@@ -35,6 +36,7 @@ function AdorationBanner() {
 export function AdorationEntries({ day }: { day: LiturgicalDay }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const { isShort } = useLayout();
   const paddingBottom = useBottomInset() + spacing.lg;
   const parishAction = {
     label: t('prayer.adoration.openParish'),
@@ -46,7 +48,7 @@ export function AdorationEntries({ day }: { day: LiturgicalDay }) {
     <View style={[styles.content, { paddingBottom }]}>
       {day.adoration ? (
         <>
-          <AdorationBanner />
+          {!isShort && <AdorationBanner />}
           <ListGroup>
             {day.adoration.split('\n').map((entry) => (
               <ListRow key={entry} icon="map-pin" title={entry} />

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { ColorSwatch, MonthGrid } from '@/components';
 import type { LiturgicalDay } from '@/services/api/generated';
 import { useTheme } from '@/theme';
+
+import { listDayLabels } from '../dayLabels';
 
 interface CalendarGridProps {
   days: LiturgicalDay[];
@@ -12,7 +12,6 @@ interface CalendarGridProps {
 }
 
 export function CalendarGrid({ days, ...gridProps }: CalendarGridProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const daysByDate = new Map(days.map((day) => [day.date, day]));
 
@@ -33,8 +32,9 @@ export function CalendarGrid({ days, ...gridProps }: CalendarGridProps) {
       }}
       describeDate={(date) => {
         const day = daysByDate.get(date);
-        return day && `${day.name}, ${t(`common.liturgicalColor.${day.color}`)}`;
+        return day && [day.name, ...listDayLabels(day)].join(', ');
       }}
+      isHolyDay={(date) => daysByDate.get(date)?.isHolyDayOfObligation ?? false}
     />
   );
 }

@@ -15,9 +15,39 @@ import {
 } from '@/components';
 import { useToday } from '@/hooks/useClock';
 import { formatDate } from '@/i18n/format';
+import type { LiturgicalDay } from '@/services/api/generated';
 import { capitalizeText } from '@/utils/text';
 
+import { listDayLabels } from '../dayLabels';
 import { useMonthQuery } from '../hooks/useMonthQuery';
+
+function DayRow({ day, isToday }: { day: LiturgicalDay; isToday: boolean }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const dateLabel = capitalizeText(formatDate(day.date, 'weekdayDayMonth'));
+
+  return (
+    <ListRow
+      leading={
+        <ArchFrame width={48} fill={isToday ? 'accentContainer' : 'surfaceMuted'}>
+          <AppText
+            aria-hidden
+            variant="listLabel"
+            color={day.isHolyDayOfObligation ? 'textRubric' : 'textPrimary'}
+          >
+            {formatDate(day.date, 'day')}
+          </AppText>
+          <ColorSwatch color={day.color} size={14} />
+        </ArchFrame>
+      }
+      overline={isToday ? `${capitalizeText(t('common.today'))} · ${dateLabel}` : dateLabel}
+      title={day.name}
+      titleVariant="label"
+      subtitle={listDayLabels(day).join('\n')}
+      onPress={() => navigate('LiturgicalDay', { date: day.date })}
+    />
+  );
+}
 
 /** Replaces the grid where seven columns do not fit. */
 export function CalendarList(headerProps: MonthHeaderProps) {
@@ -32,29 +62,15 @@ export function CalendarList(headerProps: MonthHeaderProps) {
         <MonthHeader {...headerProps} />
       </SurfaceCard>
       <LabeledButton
-        label={capitalizeText(t('common.today'))}
+        variant="outlined"
+        label={t('prayer.calendar.openToday')}
         onPress={() => navigate('LiturgicalDay', { date: today })}
       />
       <QuerySection query={monthQuery}>
         {({ items }) => (
           <ListGroup>
-            {items.map(({ date, name, color }) => (
-              <ListRow
-                key={date}
-                leading={
-                  <ArchFrame width={48} fill={date === today ? 'accentContainer' : 'surfaceMuted'}>
-                    <AppText aria-hidden variant="listLabel">
-                      {formatDate(date, 'day')}
-                    </AppText>
-                    <ColorSwatch color={color} size={14} />
-                  </ArchFrame>
-                }
-                overline={capitalizeText(formatDate(date, 'weekdayDayMonth'))}
-                title={name}
-                titleVariant="label"
-                subtitle={t(`common.liturgicalColor.${color}`)}
-                onPress={() => navigate('LiturgicalDay', { date })}
-              />
+            {items.map((day) => (
+              <DayRow key={day.date} day={day} isToday={day.date === today} />
             ))}
           </ListGroup>
         )}

@@ -16,6 +16,7 @@ import { joinSaintNames } from '@/features/faithful/saint';
 import type { LiturgicalDay } from '@/services/api/generated';
 import { spacing } from '@/theme';
 
+import { formatCycles } from '../dayLabels';
 import { DayBanner } from './DayBanner';
 
 interface DayLinkProps {
@@ -64,21 +65,19 @@ export function DayCard({ day }: { day: LiturgicalDay }) {
             onPress={() => navigate('Saint', { date })}
           />
         )}
-        {day.adoration ? (
+        {day.adoration?.split('\n').map((entry) => (
           <DayLink
+            key={entry}
             icon="monstrance"
             title={t('liturgy.today.adoration')}
-            subtitle={day.adoration}
+            subtitle={entry}
             onPress={() => navigate('Adoration', { date })}
           />
-        ) : null}
+        ))}
         <DayLink
           icon="book-open"
           title={t('liturgy.readings.title')}
-          subtitle={t('prayer.calendar.cycles', {
-            sunday: day.sundayCycle,
-            weekday: day.weekdayCycle,
-          })}
+          subtitle={formatCycles(day)}
           onPress={() => navigate('Readings', { date })}
         />
         <DayLink

@@ -63,3 +63,14 @@ test('a sublist between two items takes no number', async () => {
 
   expect(markers).toEqual(['1.', '•', '2.']);
 });
+
+test.each([
+  [1, 0],
+  [2, 1],
+])('a table at text scale %d has %d scroll hints', async (textScale, expectedCount) => {
+  useSettingsStore.setState({ textScale });
+
+  await renderBody('<table><tr><th>Dzień</th><th>Nocleg</th><th>Dystans</th></tr></table>');
+
+  expect(screen.queryAllByText('Scroll the table sideways')).toHaveLength(expectedCount);
+});

@@ -4,9 +4,10 @@ interface SpanningCell {
   attributes: { colspan?: string; rowspan?: string };
 }
 
-interface TableSlot<Cell> {
+export interface TableSlot<Cell> {
   /** Absent under a cell that spans down from an earlier row. */
   cell?: Cell;
+  columnIndex: number;
   columnCount: number;
 }
 
@@ -23,10 +24,10 @@ export function layOutTable<Cell extends SpanningCell>(rows: (readonly Cell[])[]
     let columnIndex = 0;
     for (const cell of cells) {
       for (; (lastCoveredRowByColumn[columnIndex] ?? -1) >= rowIndex; columnIndex += 1) {
-        slots.push({ columnCount: 1 });
+        slots.push({ columnIndex, columnCount: 1 });
       }
       const columnCount = parseSpan(cell.attributes.colspan);
-      slots.push({ cell, columnCount });
+      slots.push({ cell, columnIndex, columnCount });
       for (const endIndex = columnIndex + columnCount; columnIndex < endIndex; columnIndex += 1) {
         lastCoveredRowByColumn[columnIndex] = rowIndex + parseSpan(cell.attributes.rowspan) - 1;
       }

@@ -10,6 +10,8 @@ import {
   ChurchIllustration,
   GradientSurface,
   LightRays,
+  ListGroup,
+  ListRow,
 } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 import { createStyles, motif, radius, spacing } from '@/theme';
@@ -30,7 +32,9 @@ function PictureCard({ label, colors, onPress, children }: PictureCardProps) {
   return (
     <AppPressable onPress={onPress} style={[styles.card, !isLargeText && styles.column]}>
       <GradientSurface colors={colors} style={styles.surface}>
-        <View style={[styles.picture, isLargeText && styles.tallPicture]}>{children}</View>
+        <View testID="artwork" style={[styles.picture, isLargeText && styles.tallPicture]}>
+          {children}
+        </View>
         <AppText variant="label" color="onBrand" align="center" style={styles.label}>
           {label}
         </AppText>
@@ -43,21 +47,31 @@ export function PictureCards() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const styles = useStyles();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isShort } = useLayout();
+  const openParishes = () => navigate('ParishCatalogue');
+  const openStreams = () => navigate('Streams');
 
+  if (isShort) {
+    return (
+      <ListGroup>
+        <ListRow icon="church" title={t('common.more.parishes')} onPress={openParishes} />
+        <ListRow icon="play" title={t('common.more.streams')} onPress={openStreams} />
+      </ListGroup>
+    );
+  }
   return (
     <View style={[styles.cards, !isLargeText && styles.row]}>
       <PictureCard
         label={t('common.more.parishes')}
         colors={[navy.base, navy.base]}
-        onPress={() => navigate('ParishCatalogue')}
+        onPress={openParishes}
       >
         <ChurchIllustration groundHeight={4} />
       </PictureCard>
       <PictureCard
         label={t('common.more.streams')}
         colors={[red.deep, red.base]}
-        onPress={() => navigate('Streams')}
+        onPress={openStreams}
       >
         <LightRays color={red.middle} glowRadius={90} />
         <ArchTile palette="red" icon="play" width={70} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
@@ -13,6 +13,7 @@ import {
   RadiantRose,
   StateView,
 } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
 import type { DioceseProfile } from '@/services/api/generated';
 import { radius, spacing } from '@/theme';
 
@@ -26,6 +27,7 @@ const CONTACT_ROWS = [
 
 export function DioceseDetails({ diocese }: { diocese: DioceseProfile }) {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
 
   if (!diocese.name) {
     return (
@@ -39,7 +41,11 @@ export function DioceseDetails({ diocese }: { diocese: DioceseProfile }) {
   return (
     <>
       <GradientSurface style={styles.banner}>
-        <RadiantRose size={132} />
+        {!isShort && (
+          <View testID="artwork">
+            <RadiantRose size={132} />
+          </View>
+        )}
         <AppText role="heading" variant="headline" color="onBrand" align="center">
           {diocese.name}
         </AppText>

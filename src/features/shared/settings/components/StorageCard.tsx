@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ import { spacing } from '@/theme';
 
 export function StorageCard() {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { dates = [], hasAudio, byteCount = 0 } = useDownloadSummaryQuery().data ?? {};
   const clearMutation = useClearDownloads();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -46,6 +48,15 @@ export function StorageCard() {
         </View>
         {byteCount > 0 && <AppText variant="title">{formatBytes(byteCount)}</AppText>}
       </View>
+      {!lastDate && (
+        <LabeledButton
+          variant="outlined"
+          size="small"
+          icon="book-open"
+          label={t('settings.storage.openReadings')}
+          onPress={() => navigate('Readings')}
+        />
+      )}
       {byteCount > 0 && (
         <LabeledButton
           variant="destructive"

@@ -46,6 +46,14 @@ test('Clear downloads deletes the readings and keeps saved articles', async () =
   expect([...services.files.contents.keys()]).toEqual(['saved-articles/7.json']);
 });
 
+test('without downloads the storage card opens Readings', async () => {
+  const { onNavigate } = await renderScreen(SettingsScreen);
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Open Readings' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Readings', undefined);
+});
+
 test('Clergy sign-in opens the clergy flow', async () => {
   const { onNavigate } = await renderScreen(SettingsScreen);
 
