@@ -2,9 +2,12 @@ import { expect, setOffline } from '../support/fixtures';
 import {
   capturePath,
   captureQueryStates,
+  capturePrepared,
   captureScreen,
+  replaceItems,
   waitForContent,
 } from '../support/screenshots';
+import { API_URL } from '../support/servers';
 
 const DATES = {
   green: '2027-02-03',
@@ -39,3 +42,28 @@ capturePath('download-failed', READINGS_PATH, async (page) => {
   await pressButton('Pobierz 30 dni')(page);
 });
 capturePath('readings-longest-date', '/readings?date=2027-10-25');
+capturePath('readings-past-day', '/readings?date=2026-02-03');
+capturePrepared('readings-saturday-evening', '/readings', (page) =>
+  page.clock.install({ time: '2027-02-06T17:00:00Z' }),
+);
+capturePrepared('readings-unpublished', READINGS_PATH, (page) =>
+  replaceItems(page, '/day-bundles', ([bundle]) => [
+    { ...bundle, formularies: [{ ...bundle.formularies[0], sections: [], audioUrl: null }] },
+  ]),
+);
+capturePath('readings-audio-failed', READINGS_PATH, async (page) => {
+  await page.route(`${API_URL}/media/**`, (route) => route.abort());
+  await pressButton('Odtwórz')(page);
+  await expect(page.getByText('Nie udało się odtworzyć')).toBeVisible();
+});
+
+async function stallDownload(page) {
+  await page.route(`${API_URL}/day-bundles*`, () => {});
+  await pressButton('Pobierz 30 dni')(page);
+}
+
+capturePath('download-running', '/readings', stallDownload);
+capturePath('download-cancelled', '/readings', async (page) => {
+  await stallDownload(page);
+  await pressButton('Przerwij pobieranie')(page);
+});

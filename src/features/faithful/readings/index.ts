@@ -6,5 +6,6 @@ export { PastDayBanner } from './components/PastDayBanner';
 export { ReadingSection } from './components/ReadingSection';
 export { findGospel } from './formularies';
 export { useSelectedFormulary } from './hooks/useSelectedFormulary';
+export { listReadingDates } from './massReadings';
 export { getExcerpt } from './passageText';
 export { ReadingsScreen } from './screens/ReadingsScreen';

@@ -36,14 +36,13 @@ export function CelebrationPage({ name, color, children }: CelebrationPageProps)
       ]}
     >
       <View style={styles.header}>
-        {!isLargeText && (
-          <View accessible role="img" aria-label={t(`common.liturgicalColor.${color}`)}>
-            <ColorSwatch color={color} size={16} />
-          </View>
-        )}
-        <AppText variant="label" style={styles.name}>
-          {name}
-        </AppText>
+        {!isLargeText && <ColorSwatch color={color} size={16} />}
+        <View style={styles.name}>
+          <AppText variant="label">{name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t(`common.liturgicalColor.${color}`)}
+          </AppText>
+        </View>
         <IconButton
           variant="muted"
           icon="text-aa"

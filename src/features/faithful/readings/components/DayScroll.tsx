@@ -8,6 +8,7 @@ import { useLayout } from '@/hooks/useLayout';
 import type { DayBundle } from '@/services/api/generated';
 import { spacing } from '@/theme';
 
+import { EveningMassBanner } from './EveningMassBanner';
 import { FormularyPicker } from './FormularyPicker';
 import { PastDayBanner } from './PastDayBanner';
 
@@ -43,6 +44,9 @@ export function DayScroll({
           onChange={onDateChange}
         />
         <PastDayBanner date={date} onDateChange={onDateChange} />
+        {hasFormularyPicker && bundle && (
+          <EveningMassBanner bundle={bundle} onDateChange={onDateChange} />
+        )}
         <CachedBanner query={query} />
         {isPickerShown && <FormularyPicker bundle={bundle} />}
         {!bundle && <DayFallback query={query} />}

@@ -11,11 +11,11 @@ const MAX_SEGMENT_COUNT = 3;
 const POINTS_PER_CHARACTER = 11;
 
 /** Renders nothing for a day with a single formulary. */
-export function FormularyPicker({ bundle }: { bundle: DayBundle }) {
+export function FormularyPicker({ bundle, massTime }: { bundle: DayBundle; massTime?: string }) {
   const { t } = useTranslation();
   const { width, fontScale } = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const formulary = useSelectedFormulary(bundle);
+  const formulary = useSelectedFormulary(bundle, massTime);
   if (!formulary || bundle.formularies.length < 2) return null;
 
   const options = bundle.formularies.map(({ id, title, celebrationName }) => ({

@@ -112,7 +112,7 @@ test('the next day replaces the name, colour, readings and audio together', asyn
   await screen.findByText('Zwiastowanie Pańskie');
   await pressButton('Play');
 
-  expect(screen.getByLabelText('White')).toBeOnTheScreen();
+  expect(screen.getByText('White')).toBeOnTheScreen();
   expect(screen.getByText('Gabriel')).toBeOnTheScreen();
   expect(services.audio.createPlayer.mock.lastCall[0].uri).toBe(
     'https://api.test/media/annunciation.mp3',
@@ -207,7 +207,7 @@ test("a chosen memorial gives its name and colour to the weekday's readings", as
   await renderReadings();
 
   expect(await screen.findByText('Świętego Błażeja')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Red')).toBeOnTheScreen();
+  expect(screen.getByText('Red')).toBeOnTheScreen();
   expect(screen.getByText('Tekst Ewangelii')).toBeOnTheScreen();
 });
 

@@ -7,7 +7,13 @@ import { formatTime } from '@/i18n/format';
 import type { Stream } from '@/services/api/generated';
 import { radius, spacing } from '@/theme';
 
-export function LiveStreamCard({ stream, onWatch }: { stream: Stream; onWatch: () => void }) {
+interface LiveStreamCardProps {
+  stream: Stream;
+  hasPicture: boolean;
+  onWatch: () => void;
+}
+
+export function LiveStreamCard({ stream, hasPicture, onWatch }: LiveStreamCardProps) {
   const { t } = useTranslation();
   const start =
     stream.currentMass &&
@@ -15,8 +21,10 @@ export function LiveStreamCard({ stream, onWatch }: { stream: Stream; onWatch: (
 
   return (
     <SurfaceCard isRaised style={styles.card}>
-      <ParishImage parishId={stream.parishId} photoUrl={stream.photoUrl} style={styles.image} />
-      <View style={styles.badge}>
+      {hasPicture && (
+        <ParishImage parishId={stream.parishId} photoUrl={stream.photoUrl} style={styles.image} />
+      )}
+      <View style={hasPicture ? styles.overlaidBadge : styles.badge}>
         <LiveBadge />
       </View>
       <View style={styles.content}>
@@ -42,6 +50,12 @@ export function LiveStreamCard({ stream, onWatch }: { stream: Stream; onWatch: (
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   image: { height: 190, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  badge: { position: 'absolute', top: spacing.md, left: spacing.md },
+  badge: {
+    alignItems: 'flex-start',
+    paddingTop: spacing.cardPadding,
+    paddingHorizontal: spacing.cardPadding,
+    marginBottom: -spacing.sm,
+  },
+  overlaidBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
   content: { gap: spacing.md, padding: spacing.cardPadding },
 });

@@ -16,29 +16,29 @@ import { useParishStream } from '@/features/faithful/parishes';
 import {
   FormularyPicker,
   FormularySections,
+  listReadingDates,
   useSelectedFormulary,
 } from '@/features/faithful/readings';
-import { useToday } from '@/hooks/useClock';
+import { useNow } from '@/hooks/useClock';
 import { useLayout } from '@/hooks/useLayout';
 import { formatDate } from '@/i18n/format';
 import { capitalizeText } from '@/utils/text';
-
-import { listReadingDates } from '../readingDates';
+import type { WarsawTime } from '@/utils/warsawTime';
 
 const LARGE_TYPE_SCALE = 1.25;
 
-function LargeTypeReadings({ date }: { date: string }) {
+function LargeTypeReadings({ date, massTime }: { date: string; massTime?: string }) {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const { data: bundle, isFetching } = useDayBundleQuery(date);
-  const formulary = useSelectedFormulary(bundle);
+  const formulary = useSelectedFormulary(bundle, massTime);
 
   if (!bundle && isFetching) return <TextSkeleton lineCount={6} />;
   if (!bundle || !formulary?.sections.length)
     return <MessageBanner tone="info" title={t('parishes.streams.noReadings')} />;
   return (
     <>
-      <FormularyPicker bundle={bundle} />
+      <FormularyPicker bundle={bundle} massTime={massTime} />
       <SurfaceCard>
         <AppText variant="label">{formulary.celebrationName}</AppText>
         <Divider />
@@ -50,14 +50,20 @@ function LargeTypeReadings({ date }: { date: string }) {
   );
 }
 
+/** The Mass last seen live, which can outlast its schedule; or else today's next one; or else now. */
+function useMassStart(parishId: number): WarsawTime {
+  const now = useNow();
+  const { currentMass, nextMass } = useParishStream(parishId) ?? {};
+  const [lastLiveMass, setLastLiveMass] = useState(currentMass);
+  if (currentMass && currentMass !== lastLiveMass) setLastLiveMass(currentMass);
+  return lastLiveMass ?? (nextMass?.date === now.date ? nextMass : now);
+}
+
 export function StreamReadings({ parishId }: { parishId: number }) {
   const { t } = useTranslation();
-  const today = useToday();
-  const mass = useParishStream(parishId)?.currentMass;
-  // A vigil that runs past midnight keeps its readings.
-  const massDate = mass?.date ?? today;
+  const { date: massDate, time: massTime } = useMassStart(parishId);
   const bundle = useDayBundleQuery(massDate).data;
-  const dates = bundle && mass ? listReadingDates(bundle, mass.time) : [massDate];
+  const dates = bundle ? listReadingDates(bundle, massTime) : [massDate];
   const [chosenDate, setChosenDate] = useState<string>();
   const date = dates.find((candidate) => candidate === chosenDate) ?? dates[0] ?? massDate;
   const options = dates.map((value) => ({
@@ -67,7 +73,14 @@ export function StreamReadings({ parishId }: { parishId: number }) {
 
   return (
     <>
-      <SectionHeader title={t('liturgy.readings.title')} />
+      <SectionHeader
+        title={t('liturgy.readings.title')}
+        trailing={
+          <AppText variant="caption" color="textSecondary">
+            {formatDate(date, 'weekdayDayMonth')}
+          </AppText>
+        }
+      />
       {options.length > 1 && (
         <SegmentedControl
           label={t('liturgy.readings.title')}
@@ -76,7 +89,7 @@ export function StreamReadings({ parishId }: { parishId: number }) {
           onChange={setChosenDate}
         />
       )}
-      <LargeTypeReadings date={date} />
+      <LargeTypeReadings date={date} massTime={date === massDate ? massTime : undefined} />
     </>
   );
 }

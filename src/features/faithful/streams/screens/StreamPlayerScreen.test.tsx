@@ -123,3 +123,41 @@ test("Android's back button leaves full screen", async () => {
 
   expect(screen.getByRole('button', { name: 'Full screen' })).toBeOnTheScreen();
 });
+
+test('a Mass that outlasts its schedule keeps its readings', async () => {
+  await fireEvent((await renderPlayer('2027-02-03T23:10:00Z')).webView, 'ready');
+  await screen.findByText('Za Jana');
+  mockParishApi({ parishes: PARISHES, streams: [createStream()] });
+
+  await act(() => jest.advanceTimersByTime(60_000));
+  await waitFor(() => expect(screen.queryByText('Za Jana')).toBeNull());
+
+  expect(screen.getByText('Słowo na dziś')).toBeOnTheScreen();
+});
+
+async function renderChristmasEve() {
+  setNow('2027-12-24T22:30:00Z');
+  const sections = [createSection({ text: 'Słowo na noc' })];
+  const night = createFormulary({
+    id: 'night',
+    massType: 'night',
+    celebrationId: 'christmas',
+    sections,
+  });
+  mockBundles([createBundle({ date: '2027-12-24', formularies: [createFormulary(), night] })]);
+  const nextMass = createMass({ date: '2027-12-24', time: '24:00' });
+  mockParishApi({ parishes: PARISHES, streams: [createStream({ nextMass })] });
+  await renderScreen(StreamPlayerScreen, { params: { parishId: 1 } });
+}
+
+test('the midnight Mass of Christmas has the night readings', async () => {
+  await renderChristmasEve();
+
+  expect(await screen.findByText('Słowo na noc')).toBeOnTheScreen();
+});
+
+test('a stream that is not live says when it starts', async () => {
+  await renderChristmasEve();
+
+  expect(await screen.findByText('Next stream · Today, 24:00')).toBeOnTheScreen();
+});

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
-  AppText,
   IconButton,
   LabeledButton,
   ListGroup,
@@ -18,9 +16,9 @@ import {
 import { SickCallRow, useParishQuery } from '@/features/faithful/parishes';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useWakeLock } from '@/hooks/useWakeLock';
-import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 
+import { StreamHeading } from '../components/StreamHeading';
 import { StreamIntentions } from '../components/StreamIntentions';
 import { StreamPlayer } from '../components/StreamPlayer';
 import { StreamReadings } from '../components/StreamReadings';
@@ -73,6 +71,7 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
         <ScreenFooter>{browserButton}</ScreenFooter>
       ) : (
         <ScreenScroll>
+          <StreamHeading parish={parish} />
           {hasFailed ? (
             <StateView
               icon="video-camera-slash"
@@ -86,17 +85,7 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
               secondaryAction={browserAction}
             />
           ) : (
-            <>
-              <View style={styles.parish}>
-                <AppText role="heading" variant="cardTitle">
-                  {parish.name}
-                </AppText>
-                <AppText variant="bodySmall" color="textSecondary">
-                  {parish.town}
-                </AppText>
-              </View>
-              {browserButton}
-            </>
+            browserButton
           )}
           <StreamIntentions parishId={parish.id} />
           {sickCallPhone ? (
@@ -110,5 +99,3 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ parish: { marginTop: spacing.sm } });

@@ -13,18 +13,26 @@ import {
 } from '@/components';
 import { formatMassStart, ParishThumbnail, useStreamsQuery } from '@/features/faithful/parishes';
 import { useToday } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
 import type { Stream } from '@/services/api/generated';
 import { spacing } from '@/theme';
 
 import { LiveStreamCard } from '../components/LiveStreamCard';
 
-function StreamItem({ stream, isFirstScheduled }: { stream: Stream; isFirstScheduled: boolean }) {
+interface StreamItemProps {
+  stream: Stream;
+  hasPicture: boolean;
+  isFirstScheduled: boolean;
+}
+
+function StreamItem({ stream, hasPicture, isFirstScheduled }: StreamItemProps) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const today = useToday();
   // A stream can outlast its schedule, so every row opens the player.
   const openPlayer = () => navigate('StreamPlayer', { parishId: stream.parishId });
-  if (stream.streamLiveNow) return <LiveStreamCard stream={stream} onWatch={openPlayer} />;
+  if (stream.streamLiveNow)
+    return <LiveStreamCard stream={stream} hasPicture={hasPicture} onWatch={openPlayer} />;
 
   return (
     <View style={styles.item}>
@@ -49,6 +57,7 @@ function StreamItem({ stream, isFirstScheduled }: { stream: Stream; isFirstSched
 
 export function StreamsScreen() {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const query = useStreamsQuery();
   const firstScheduled = query.data?.find((stream) => !stream.streamLiveNow);
 
@@ -59,8 +68,12 @@ export function StreamsScreen() {
         query={query}
         items={query.data}
         getKey={(stream) => stream.parishId}
-        renderItem={(stream) => (
-          <StreamItem stream={stream} isFirstScheduled={stream === firstScheduled} />
+        renderItem={(stream, index) => (
+          <StreamItem
+            stream={stream}
+            hasPicture={index === 0 && !isShort}
+            isFirstScheduled={stream === firstScheduled}
+          />
         )}
         skeleton={<ListSkeleton thumbnailSize={60} rowCount={7} />}
         empty={{
