@@ -56,7 +56,7 @@ async function saveScreenshot(page, fileName) {
   await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 
-/** Grows the viewport to the content, which also makes virtualized lists render their rows. */
+/** Grows the viewport to the content, so lists render their rows, and short-screen layouts end. */
 async function saveFullScreenshot(page, fileName) {
   const { width, height } = page.viewportSize();
   const hiddenHeight = await page.evaluate(measureHiddenHeight);

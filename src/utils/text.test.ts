@@ -21,3 +21,10 @@ test('consecutive one-letter words and titles bind to the next word', () => {
 test('a day number stays with its month', () => {
   expect(insertNonBreakingSpaces('do 7 lutego 2027 roku')).toBe('do 7\u00a0lutego 2027 roku');
 });
+
+test.each([
+  ['duszo moja, Pana *\nchwal', 'duszo moja, Pana\u00a0*\nchwal'],
+  ['sobota – kurs', 'sobota\u00a0– kurs'],
+])('the mark in %j stays with the word before it', (text, expected) => {
+  expect(insertNonBreakingSpaces(text)).toBe(expected);
+});

@@ -20,11 +20,14 @@ export function createSearchMatcher(searchTerm: string): (foldedText: string) =>
   return (foldedText) => words.every((word) => foldedText.includes(word));
 }
 
-/** Polish typography never ends a line with a one-letter word, a short number or "św.". */
+/**
+ * A Polish line never ends with a one-letter word, a short number or "św.",
+ * and never starts with a dash or a psalm's mark.
+ */
 export function insertNonBreakingSpaces(text: string): string {
-  return text.replace(/(\S+) /g, (match, word: string) =>
-    PREFIX_WORD.test(word) ? `${word}\u00a0` : match,
-  );
+  return text
+    .replace(/(\S+) /g, (match, word: string) => (PREFIX_WORD.test(word) ? `${word}\u00a0` : match))
+    .replace(/ (?=– |[*†](?:\n|$))/g, '\u00a0');
 }
 
 export function splitParagraphs(text: string): string[] {

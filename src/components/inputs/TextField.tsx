@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { useSettingsStore } from '@/services/settings/settingsStore';
 import { createStyles, radius, sizes, spacing, typography, useTheme } from '@/theme';
 
@@ -31,6 +32,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   const fontSize = typography.body.fontSize * useSettingsStore((settings) => settings.textScale);
 
   return (
@@ -41,7 +43,12 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
-          style={[styles.input, inputProps.multiline && styles.multiline, { fontSize }, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && [styles.multiline, isLargeText && styles.tall],
+            { fontSize },
+            style,
+          ]}
           {...inputProps}
         />
         {trailing}
@@ -84,5 +91,6 @@ const useStyles = createStyles(({ colors }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  tall: { minHeight: 240 },
   multiline: { minHeight: 160, paddingRight: spacing.md, textAlignVertical: 'top' },
 }));

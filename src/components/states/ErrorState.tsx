@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLayout } from '@/hooks/useLayout';
 import { getErrorStatus, isUnreachableError } from '@/services/api/errors';
 
+import { NotFoundState } from './NotFoundState';
 import { StateView } from './StateView';
 
 interface ErrorStateProps {
@@ -27,15 +28,7 @@ export function ErrorState({ error, onRetry, isRetryOnly }: ErrorStateProps) {
     onPress: () => navigation.navigate('Readings'),
   };
 
-  if (getErrorStatus(error) === 404) {
-    return (
-      <StateView
-        icon="magnifying-glass"
-        title={t('common.notFound.title')}
-        message={t('common.notFound.message')}
-      />
-    );
-  }
+  if (getErrorStatus(error) === 404) return <NotFoundState />;
   if (error && !isUnreachableError(error)) {
     return (
       <StateView

@@ -66,12 +66,13 @@ export function QueryList<Item>({
       automaticallyAdjustKeyboardInsets
       // Android draws edge to edge, so an open keyboard would cover the last rows.
       onScrollBeginDrag={Keyboard.dismiss}
-      contentContainerStyle={{ paddingHorizontal: spacing.screenPadding, paddingBottom }}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.screenPadding },
   header: { gap: spacing.cardGap, paddingTop: spacing.xs },
   item: { paddingBottom: spacing.cardGap },
 });

@@ -12,6 +12,7 @@ import Animated, {
 import { durations, radius, sizes, spacing, useTheme } from '@/theme';
 
 import { SurfaceCard } from '../layout/SurfaceCard';
+import { RoseOutline } from '../motif/RoseWindow';
 
 interface SkeletonBlockProps {
   width?: DimensionValue;
@@ -77,15 +78,34 @@ export function ListSkeleton({
   );
 }
 
-/** For a page that starts with a picture and a title. */
-export function HeroSkeleton() {
+function PictureSkeleton() {
+  const { colors } = useTheme();
+
   return (
-    <SkeletonGroup>
-      <SkeletonBlock height={220} />
-      <SkeletonBlock width="70%" height={28} />
-      <SkeletonBlock height={100} />
-      <SkeletonBlock height={220} />
-    </SkeletonGroup>
+    <SurfaceCard style={styles.pictureCard}>
+      <View style={[styles.picture, { backgroundColor: colors.skeleton }]}>
+        <RoseOutline size={140} color={colors.borderStrong} opacity={0.45} />
+      </View>
+      <View style={styles.title}>
+        <SkeletonBlock width="36%" height={12} />
+        <SkeletonBlock width="92%" />
+        <SkeletonBlock width="60%" />
+      </View>
+    </SurfaceCard>
+  );
+}
+
+/** For a page that starts with a picture and a title. */
+export function HeroSkeleton({
+  children = <TextSkeleton lineCount={7} />,
+}: {
+  children?: ReactNode;
+}) {
+  return (
+    <View style={styles.group}>
+      <PictureSkeleton />
+      {children}
+    </View>
   );
 }
 
@@ -107,5 +127,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   group: { gap: spacing.cardGap },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
+  pictureCard: { gap: 0, padding: 0, overflow: 'hidden' },
+  picture: { alignItems: 'center', padding: spacing.lg },
+  title: { gap: spacing.sm, padding: 14 },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -31,13 +31,13 @@ export function StateView({
   secondaryAction,
 }: StateViewProps) {
   const { height } = useWindowDimensions();
-  const { isLargeText, isShort } = useLayout();
+  const { fontScale, isLargeText, isShort } = useLayout();
 
   return (
     <View style={styles.state}>
       {!isShort && (
         <StateArch
-          width={isLargeText || height < SHORT_SCREEN_HEIGHT ? 130 : 240}
+          width={isLargeText || height / fontScale < SHORT_SCREEN_HEIGHT ? 130 : 240}
           icon={icon}
           artwork={artwork}
         />
@@ -52,7 +52,7 @@ export function StateView({
           </AppText>
         ) : null}
       </View>
-      <View style={[styles.actions, !isLargeText && styles.insetActions]}>
+      <View style={styles.actions}>
         {action && <LabeledButton {...action} />}
         {secondaryAction && <LabeledButton variant="outlined" {...secondaryAction} />}
       </View>
@@ -64,5 +64,4 @@ const styles = StyleSheet.create({
   state: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, paddingVertical: spacing.lg },
   text: { gap: spacing.xs },
   actions: { gap: spacing.cardGap },
-  insetActions: { paddingHorizontal: spacing.lg },
 });

@@ -6,9 +6,13 @@ import { insertNonBreakingSpaces } from '@/utils/text';
 export const SOFT_HYPHEN = '\u00ad';
 
 const LETTER_WIDTH_EM = 0.56;
-// The points of the screen's width that a list row takes from its text.
-const ROW_INSET = 112;
-const THUMBNAIL_ROW_INSET = 184;
+const FULL_WIDTH_VARIANTS: TextVariant[] = [
+  'display',
+  'heroTitle',
+  'headline',
+  'scripture',
+  'quote',
+];
 const UNBREAKABLE_RUN = /[^ \n]+/g;
 const WORD = /[a-ząćęłńóśźż]+/gi;
 // A reader would take the hyphen for a part of the address.
@@ -18,6 +22,12 @@ interface TypesetOptions {
   variant: TextVariant;
   scale: number;
   screenWidth: number;
+}
+
+/** The points of the screen's width that padding, icons and thumbnails can take from a line. */
+function getMaxInset({ variant, scale, screenWidth }: TypesetOptions): number {
+  if (FULL_WIDTH_VARIANTS.includes(variant)) return 72;
+  return variant === 'title' || isLargeTextScale(scale, screenWidth) ? 112 : 184;
 }
 
 /** Offers only the last break that fits a line, so a word that fits after all rarely breaks. */
@@ -39,9 +49,7 @@ function hyphenateWord(word: string, lineLength: number): string {
 /** Adds no-break spaces and soft hyphens to words that may not fit a line. */
 export function typesetText(text: string, { variant, scale, screenWidth }: TypesetOptions): string {
   const { fontSize } = typography[variant];
-  const mayHaveThumbnail =
-    fontSize <= typography.cardTitle.fontSize && !isLargeTextScale(scale, screenWidth);
-  const lineWidth = screenWidth - (mayHaveThumbnail ? THUMBNAIL_ROW_INSET : ROW_INSET);
+  const lineWidth = screenWidth - getMaxInset({ variant, scale, screenWidth });
   const lineLength = Math.round(lineWidth / (fontSize * scale * LETTER_WIDTH_EM));
   return insertNonBreakingSpaces(text).replace(UNBREAKABLE_RUN, (run) => {
     if (run.length < lineLength || EMAIL_OR_URL.test(run)) return run;

@@ -18,7 +18,7 @@ function useCardText(bundle: DayBundle) {
   return {
     overline: firstOption.rankLabel,
     title: joinSaintNames(bundle.saints, t('prayer.saint.separator')),
-    subtitle: t('prayer.saint.chooser.title'),
+    subtitle: t(bundle.saints.length > 1 ? 'prayer.saint.chooser.title' : 'prayer.saint.hint'),
   };
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppPressable, AppText, IconButton, SurfaceCard } from '@/components';
+import { AppPressable, AppText, IconButton, LabeledButton, SurfaceCard } from '@/components';
 import { findGospel, getExcerpt, useSelectedFormulary } from '@/features/faithful/readings';
 import { useLayout } from '@/hooks/useLayout';
 import type { DayBundle } from '@/services/api/generated';
@@ -24,6 +24,13 @@ export function GospelCard({ bundle }: { bundle: DayBundle }) {
       : 'liturgy.readings.unpublished.title',
   );
   const openReadings = () => navigate('Readings', { date });
+  const action = formulary?.audioUrl
+    ? {
+        icon: 'play' as const,
+        label: t('liturgy.audio.title'),
+        onPress: () => navigate('Readings', { date, autoplayFormularyId: formulary.id }),
+      }
+    : { icon: 'book-open' as const, label: t('liturgy.today.openReadings'), onPress: openReadings };
 
   return (
     <SurfaceCard isRaised style={!isLargeText && styles.row}>
@@ -33,24 +40,10 @@ export function GospelCard({ bundle }: { bundle: DayBundle }) {
         </AppText>
         <AppText variant="quote">{gospel?.text ? getExcerpt(gospel.text) : summary}</AppText>
       </AppPressable>
-      {formulary?.audioUrl ? (
-        <IconButton
-          variant="gold"
-          size={sizes.button}
-          icon="play"
-          isFilled
-          label={t('liturgy.audio.title')}
-          onPress={() => navigate('Readings', { date, autoplayFormularyId: formulary.id })}
-        />
+      {isLargeText ? (
+        <LabeledButton {...action} />
       ) : (
-        <IconButton
-          variant="gold"
-          size={sizes.button}
-          icon="book-open"
-          isFilled
-          label={t('liturgy.today.openReadings')}
-          onPress={openReadings}
-        />
+        <IconButton variant="gold" size={sizes.button} isFilled {...action} />
       )}
     </SurfaceCard>
   );

@@ -23,8 +23,9 @@ interface LiturgicalHeroProps {
 export function LiturgicalHero({ date, name, color, note }: LiturgicalHeroProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const { width, fontScale, isLargeText } = useLayout();
+  const { width, fontScale, isLargeText, isShort } = useLayout();
   const { heroGradient, onHero, onHeroAccent } = liturgicalColors[color][useTheme().scheme];
+  const hasRose = !(isLargeText && isShort);
   const isLongName = name.length > MAX_SHORT_NAME_LENGTH || LONG_WORD.test(name);
   // The text keeps its width, and the rose moves off the edge on a narrow screen.
   const textWidth = Math.max(204 * fontScale, width - 186);
@@ -35,9 +36,14 @@ export function LiturgicalHero({ date, name, color, note }: LiturgicalHeroProps)
   return (
     <GradientSurface
       colors={heroGradient}
-      style={[styles.hero, { minHeight: top + 243, paddingTop: top + (isLargeText ? 92 : 20) }]}
+      style={[
+        styles.hero,
+        { minHeight: top + 243, paddingTop: top + (isLargeText && hasRose ? 92 : 20) },
+      ]}
     >
-      <RadiantRose size={ROSE_SIZE} palette={color} style={[styles.rose, rosePosition]} />
+      {hasRose && (
+        <RadiantRose size={ROSE_SIZE} palette={color} style={[styles.rose, rosePosition]} />
+      )}
       <View style={[styles.text, !isLargeText && { width: textWidth }]}>
         <AppText variant="overline" style={{ color: onHeroAccent }}>
           {formatDate(date, 'full')}

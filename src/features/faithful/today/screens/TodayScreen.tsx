@@ -14,6 +14,7 @@ import { NextMassCard } from '@/features/faithful/my-parish';
 import { useMyParishId } from '@/features/faithful/parishes';
 import { SaintCard, useChosenSaint } from '@/features/faithful/saint';
 import { useToday } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
 import { liturgicalColors, useTheme } from '@/theme';
 import { getWeekday } from '@/utils/dates';
 
@@ -35,6 +36,8 @@ export function TodayScreen() {
   const chosenSaint = useChosenSaint(bundle);
   const hasFailed = Boolean(bundleQuery.error);
   const hasParish = useMyParishId() !== undefined;
+  // Two rows of tiles would push the Mass time far off the screen.
+  const isNextMassFirst = useLayout().isCompact && hasParish;
   if (!bundle)
     return (
       <Screen>
@@ -71,10 +74,11 @@ export function TodayScreen() {
       <GospelCard bundle={bundle} />
       <CachedBanner query={bundleQuery} />
       {bundle.holyDay && <HolyDayCard holyDay={bundle.holyDay} />}
+      {isNextMassFirst && <NextMassCard />}
       <PrayerTiles date={today} />
       <ResolutionCard date={today} />
       <SaintCard bundle={bundle} />
-      <NextMassCard />
+      {!isNextMassFirst && <NextMassCard />}
     </HeroScreen>
   );
 }
