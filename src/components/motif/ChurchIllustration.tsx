@@ -21,9 +21,11 @@ const TREES_AND_GROUND = [
 /** Consecutive values of `seed` cycle through all twelve pairs of building and palette. */
 export function getChurchStyle(seed: number): ChurchStyle {
   const palettes = motif.placeholderPaletteOrder;
+  // Without this offset, seeds at a regular interval could all share one palette.
+  const cycleIndex = Math.floor((seed - 1) / (CHURCH_VARIANTS.length * palettes.length));
   return {
     variant: CHURCH_VARIANTS[(seed - 1) % CHURCH_VARIANTS.length] ?? 'spires',
-    palette: palettes[(seed - 1) % palettes.length] ?? 'navy',
+    palette: palettes[(seed - 1 + cycleIndex) % palettes.length] ?? 'navy',
   };
 }
 

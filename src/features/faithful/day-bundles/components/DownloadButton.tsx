@@ -9,6 +9,9 @@ import { startDownload, useDownloadStore } from '../downloadStore';
 import { useDayStore } from '../hooks/useDayStore';
 import { DownloadSheet } from './DownloadSheet';
 
+// Beside a longer label, the icon would leave the screen's title too little room.
+const MAX_LABEL_LENGTH_WITH_ICON = 14;
+
 export function DownloadButton() {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
@@ -34,7 +37,14 @@ export function DownloadButton() {
       {isCompact ? (
         <IconButton {...buttonProps} />
       ) : (
-        <LabeledButton variant="surface" size="pill" {...buttonProps} />
+        <LabeledButton
+          variant="surface"
+          size="pill"
+          {...buttonProps}
+          icon={
+            buttonProps.label.length > MAX_LABEL_LENGTH_WITH_ICON ? undefined : buttonProps.icon
+          }
+        />
       )}
       <DownloadSheet
         isOpen={isSheetOpen}
