@@ -67,8 +67,21 @@ def test_triduum_is_unpublished_without_an_override(get_schedule, parish, day):
 
 def test_schedule_names_its_feasts(get_schedule):
     assert get_schedule("2027-02-10")["feasts"] == [
-        {"date": "2027-02-10", "name": "Środa Popielcowa", "isObligation": False}
+        {"date": "2027-02-10", "name": "Środa Popielcowa", "isObligation": False, "note": None}
     ]
+
+
+@pytest.mark.parametrize(
+    ("day", "expected_note"),
+    [
+        ("2027-03-25", None),
+        ("2027-03-26", "W Wielki Piątek nie ma Mszy Świętej. Sprawuje się Liturgię Męki Pańskiej."),
+        ("2027-03-27", "W ciągu dnia nie ma Mszy. Wigilia Paschalna zaczyna się po zmroku."),
+        ("2027-03-28", None),
+    ],
+)
+def test_only_days_without_mass_have_a_note(get_schedule, day, expected_note):
+    assert get_schedule(day)["feasts"][0]["note"] == expected_note
 
 
 @pytest.mark.parametrize(

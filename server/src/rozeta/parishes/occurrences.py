@@ -22,6 +22,10 @@ from rozeta.parishes.schemas import Feast, MassOccurrence, MassSchedule, ParishD
 from rozeta.parishes.types import CELEBRATION_KINDS, ParishDayStatus, ServiceKind
 
 ROW_BATCH_SIZE = 1000
+NOTES_BY_CELEBRATION_ID = {
+    "good_friday": "W Wielki Piątek nie ma Mszy Świętej. Sprawuje się Liturgię Męki Pańskiej.",
+    "holy_saturday": "W ciągu dnia nie ma Mszy. Wigilia Paschalna zaczyna się po zmroku.",
+}
 
 
 class TimeRow(NamedTuple):
@@ -138,6 +142,15 @@ def get_day_status(
     return None if has_celebration else ParishDayStatus.CANCELLED
 
 
+def create_feast(day: CalendarDay) -> Feast:
+    return Feast(
+        date=day.date,
+        name=day.celebration.name,
+        is_obligation=day.celebration.is_obligation,
+        note=NOTES_BY_CELEBRATION_ID.get(day.celebration.id),
+    )
+
+
 def resolve_mass_occurrences(
     session: Session, *, start_date: date, end_date: date, parish_ids: Collection[int] | None = None
 ) -> MassSchedule:
@@ -151,11 +164,7 @@ def resolve_mass_occurrences(
     )
     overrides = load_overrides(session, parish_filter, start_date, end_date)
 
-    feasts = [
-        Feast(date=day.date, name=day.celebration.name, is_obligation=day.celebration.is_obligation)
-        for day in days
-        if is_feast(day)
-    ]
+    feasts = [create_feast(day) for day in days if is_feast(day)]
     schedule = MassSchedule(
         start_date=start_date, end_date=end_date, items=[], parish_days=[], feasts=feasts
     )

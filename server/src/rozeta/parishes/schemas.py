@@ -1,7 +1,7 @@
 import datetime
 from dataclasses import dataclass
 
-from pydantic import with_config
+from pydantic import ConfigDict, with_config
 
 from rozeta.core.schemas import ItemList, Schema
 from rozeta.parishes.types import ParishDayStatus, ParishType, Period, ScheduleColumn, ServiceKind
@@ -89,11 +89,18 @@ class ParishDay(Schema):
 
 
 class Feast(Schema):
-    """A day whose hours each parish has to confirm."""
+    """A day whose hours each parish has to confirm.
+
+    `note` is set on Good Friday and Holy Saturday, and names the liturgy that replaces Masses.
+    """
+
+    # `note` stays optional in the OpenAPI file, because a cached response can lack it.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
 
     date: datetime.date
     name: str
     is_obligation: bool
+    note: str | None = None
 
 
 class MassSchedule(Schema):
