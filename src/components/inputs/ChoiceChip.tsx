@@ -51,27 +51,37 @@ export function ChipGroup({ children }: { children: ReactNode }) {
   return <View style={useStyles().group}>{children}</View>;
 }
 
+interface SheetChipProps<Value> extends ChoiceProps<Value> {
+  /** Replaces the selected option's label on the chip. */
+  chipLabel?: string;
+}
+
+/** A single chip that shows the selection and opens a sheet of the options. */
+export function SheetChip<Value>({ chipLabel, ...props }: SheetChipProps<Value>) {
+  const { label, options, value } = props;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedLabel = options.find((option) => option.value === value)?.label ?? label;
+
+  return (
+    <>
+      <ChoiceChip
+        role="button"
+        icon="sliders-horizontal"
+        label={chipLabel ?? selectedLabel}
+        aria-label={chipLabel ?? `${label}: ${selectedLabel}`}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ChoiceSheet {...props} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}
+
 /** Chips with one selection. Where they would fill the screen, a single chip opens a sheet. */
 export function FilterChips<Value>(props: ChoiceProps<Value>) {
   const { label, options, value, onChange } = props;
   const { width, fontScale } = useLayout();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  if (width / fontScale < MIN_CHIP_GROUP_WIDTH) {
-    const selectedLabel = options.find((option) => option.value === value)?.label ?? label;
-    return (
-      <>
-        <ChoiceChip
-          role="button"
-          icon="sliders-horizontal"
-          label={selectedLabel}
-          aria-label={`${label}: ${selectedLabel}`}
-          onPress={() => setIsSheetOpen(true)}
-        />
-        <ChoiceSheet {...props} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
-      </>
-    );
-  }
+  if (width / fontScale < MIN_CHIP_GROUP_WIDTH) return <SheetChip {...props} />;
   return (
     <View role="radiogroup" aria-label={label}>
       <ChipGroup>
@@ -102,7 +112,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius.sheet,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },

@@ -1,12 +1,14 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +17,7 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { IconButton } from '../buttons/IconButton';
+import { ScreenFooter } from '../layout/ScreenFooter';
 import { AppText } from '../text/AppText';
 import { useSheetRegistration } from './SheetHost';
 
@@ -25,6 +28,8 @@ export interface SheetProps {
 
 interface ModalSheetProps extends SheetProps {
   title: string;
+  /** Stays in view while `children` scroll. It remounts when it changes, so it must hold no state. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -54,13 +59,15 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
-export function ModalSheet({ title, isOpen, onClose, children }: ModalSheetProps) {
+export function ModalSheet({ title, isOpen, onClose, footer, children }: ModalSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  // On the web, `enableFooterMarginAdjustment` races with dynamic sizing and can collapse the sheet.
+  const [footerHeight, setFooterHeight] = useState(0);
 
   // A notification or a link can open another screen, which the sheet must not cover.
   const isVisible = useIsFocused() && isOpen;
@@ -83,6 +90,17 @@ export function ModalSheet({ title, isOpen, onClose, children }: ModalSheetProps
     onClose();
   };
 
+  const renderFooter = useCallback(
+    (props: BottomSheetFooterProps) => (
+      <BottomSheetFooter {...props} style={{ left: insets.left, right: insets.right }}>
+        <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          <ScreenFooter>{footer}</ScreenFooter>
+        </View>
+      </BottomSheetFooter>
+    ),
+    [footer, insets.left, insets.right],
+  );
+
   return (
     <BottomSheetModal
       ref={sheetRef}
@@ -95,17 +113,19 @@ export function ModalSheet({ title, isOpen, onClose, children }: ModalSheetProps
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      footerComponent={footer ? renderFooter : undefined}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
+          // The footer is outside this view, and a screen reader must reach it.
+          aria-modal={!footer}
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={[
             styles.content,
             {
-              paddingBottom: Math.max(insets.bottom, spacing.lg),
+              paddingBottom: footer ? footerHeight : Math.max(insets.bottom, spacing.lg),
               marginLeft: insets.left,
               marginRight: insets.right,
             },
