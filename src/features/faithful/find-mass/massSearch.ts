@@ -65,6 +65,11 @@ export function buildChurchIndex(
     return entries.get(key);
   }
 
+  // A church without a Mass in `schedule` must still match a search term.
+  for (const { id, churches } of parishes) {
+    getEntry(id, null);
+    for (const { name } of churches) getEntry(id, name);
+  }
   for (const item of schedule.items) {
     if (isCelebration(item)) getEntry(item.parishId, item.churchName)?.masses.push(item);
   }

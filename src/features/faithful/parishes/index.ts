@@ -17,7 +17,7 @@ export { useDayScheduleQuery, useWeekScheduleQuery } from './hooks/useScheduleQu
 export { useParishStream, useStreamsQuery } from './hooks/useStreamsQuery';
 export { setMyParishId, useMyParishId } from './myParishStore';
 export { combineQueries } from './queryStates';
-export { findNextMass } from './schedule';
+export { resolveNextMass } from './schedule';
 export { ParishCatalogueScreen } from './screens/ParishCatalogueScreen';
 export { ParishDetailScreen } from './screens/ParishDetailScreen';
 export { ParishMapScreen } from './screens/ParishMapScreen';

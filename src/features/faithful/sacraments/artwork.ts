@@ -7,7 +7,7 @@ export const SACRAMENT_ARTWORK: Record<Sacrament, { icon: IconName; palette: Pal
   confirmation: { icon: 'fire', palette: 'red' },
   eucharist: { icon: 'monstrance', palette: 'gold' },
   penance: { icon: 'hands-praying', palette: 'violet' },
-  anointing: { icon: 'first-aid', palette: 'green' },
+  anointing: { icon: 'sun', palette: 'green' },
   holy_orders: { icon: 'church', palette: 'white' },
   marriage: { icon: 'heart', palette: 'rose' },
 };

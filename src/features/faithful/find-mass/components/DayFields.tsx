@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppPressable, AppText, ChoiceChip, MonthGrid, SectionHeader } from '@/components';
 import { useToday } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
 import { formatDate } from '@/i18n/format';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 import { getWeekday, getWeekStart, listDates } from '@/utils/dates';
@@ -19,9 +20,11 @@ interface DayFieldsProps {
 function WeekdayToggles({ filter, onChange }: DayFieldsProps) {
   const styles = useStyles();
   const today = useToday();
+  const { width, isCompact } = useLayout();
+  const isWrapped = isCompact || width < sizes.weekRow + 2 * spacing.screenPadding;
 
   return (
-    <View style={styles.weekdays}>
+    <View style={isWrapped ? styles.twoRows : styles.oneRow}>
       {listDates(getWeekStart(today), 7).map((date) => {
         const isSelected = filter.weekdays.includes(getWeekday(date));
         return (
@@ -31,7 +34,11 @@ function WeekdayToggles({ filter, onChange }: DayFieldsProps) {
             aria-label={formatDate(date, 'weekday')}
             aria-checked={isSelected}
             onPress={() => onChange(toggleWeekday(filter, getWeekday(date)))}
-            style={[styles.weekday, isSelected && styles.selectedWeekday]}
+            style={[
+              styles.weekday,
+              isWrapped && styles.quarterWidth,
+              isSelected && styles.selectedWeekday,
+            ]}
           >
             <AppText variant="label" color={isSelected ? 'onPrimary' : 'textPrimary'}>
               {formatDate(date, 'weekdayShort')}
@@ -82,16 +89,19 @@ export function DayFields({ filter, onChange }: DayFieldsProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  weekdays: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, rowGap: spacing.sm },
+  oneRow: { flexDirection: 'row', justifyContent: 'space-between' },
+  twoRows: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   weekday: {
     minWidth: sizes.chip,
     minHeight: sizes.chip,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.full,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
   },
+  // Four chips and their gaps fill a row.
+  quarterWidth: { minWidth: '22.5%' },
   selectedWeekday: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   ControlRow,
@@ -10,6 +10,8 @@ import {
   type SheetProps,
 } from '@/components';
 import { useNearMe } from '@/features/faithful/parishes';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
 
 import { DEFAULT_FILTER, type MassFilter } from '../massFilter';
 import { DayFields } from './DayFields';
@@ -24,9 +26,31 @@ interface FilterSheetProps extends SheetProps {
 export function FilterSheet({ filter, massCount, onChange, ...sheetProps }: FilterSheetProps) {
   const { t } = useTranslation();
   const nearMe = useNearMe();
+  const { isCompact } = useLayout();
+
+  const clearButton = (
+    <LabeledButton
+      variant="outlined"
+      label={t('parishes.filters.clear')}
+      onPress={() => onChange(DEFAULT_FILTER)}
+    />
+  );
+  const footer = (
+    <ControlRow>
+      {!isCompact && clearButton}
+      <LabeledButton
+        label={
+          massCount > 0
+            ? t('parishes.filters.showMasses', { count: massCount })
+            : t('parishes.filters.showResults')
+        }
+        onPress={sheetProps.onClose}
+      />
+    </ControlRow>
+  );
 
   return (
-    <ModalSheet title={t('parishes.filters.title')} {...sheetProps}>
+    <ModalSheet title={t('parishes.filters.title')} footer={footer} {...sheetProps}>
       <DayFields filter={filter} onChange={onChange} />
       <TimeFields
         timeWindow={filter}
@@ -41,23 +65,11 @@ export function FilterSheet({ filter, massCount, onChange, ...sheetProps }: Filt
           value={nearMe.isEnabled}
           onChange={nearMe.setIsEnabled}
         />
-        <Divider />
       </View>
-      <ControlRow>
-        <LabeledButton
-          variant="outlined"
-          label={t('parishes.filters.clear')}
-          onPress={() => onChange(DEFAULT_FILTER)}
-        />
-        <LabeledButton
-          label={
-            massCount > 0
-              ? t('parishes.filters.showMasses', { count: massCount })
-              : t('parishes.filters.showResults')
-          }
-          onPress={sheetProps.onClose}
-        />
-      </ControlRow>
+      {/* Two stacked buttons in the footer would cover a quarter of the sheet. */}
+      {isCompact && <View style={styles.clear}>{clearButton}</View>}
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({ clear: { paddingBottom: spacing.md } });

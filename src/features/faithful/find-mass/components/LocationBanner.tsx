@@ -15,7 +15,10 @@ export function LocationBanner() {
           label: t('parishes.location.openSettings'),
           onPress: () => openSettings().catch(() => showErrorToast(t('common.linkFailed'))),
         }
-      : { label: t('common.retry'), onPress: () => setIsEnabled(true) };
+      : {
+          label: t(failure === 'denied' ? 'parishes.location.allow' : 'common.retry'),
+          onPress: () => setIsEnabled(true),
+        };
 
   return (
     <MessageBanner

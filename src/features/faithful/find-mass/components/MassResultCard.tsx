@@ -18,11 +18,27 @@ import { capitalizeText } from '@/utils/text';
 import type { MassSearch } from '../hooks/useMassSearch';
 import type { MassResult } from '../massSearch';
 
-function ChurchHeading({ church, distanceKm }: MassResult) {
+function Distance({ church, distanceKm }: MassResult) {
   const { t } = useTranslation();
+  if (distanceKm === undefined) return null;
+
+  const distance = formatDistance(distanceKm);
+
+  return (
+    <View style={styles.iconLabel}>
+      <Icon name="navigation-arrow" size={16} color="textAccent" isFilled />
+      <AppText testID="distance" variant="label">
+        {church.isLocationApproximate
+          ? t('parishes.findMass.approximately', { distance })
+          : distance}
+      </AppText>
+    </View>
+  );
+}
+
+function ChurchHeading(result: MassResult) {
   const { isLargeText } = useLayout();
-  const { parish, churchName, isLocationApproximate } = church;
-  const distance = distanceKm === undefined ? undefined : formatDistance(distanceKm);
+  const { parish, churchName } = result.church;
 
   return (
     <View style={styles.heading}>
@@ -37,16 +53,7 @@ function ChurchHeading({ church, distanceKm }: MassResult) {
           <AppText variant="bodySmall" color="textSecondary" style={styles.wrappingText}>
             {parish.town}
           </AppText>
-          {distance ? (
-            <View style={styles.iconLabel}>
-              <Icon name="navigation-arrow" size={16} color="textAccent" isFilled />
-              <AppText testID="distance" variant="label">
-                {isLocationApproximate
-                  ? t('parishes.findMass.approximately', { distance })
-                  : distance}
-              </AppText>
-            </View>
-          ) : null}
+          {!isLargeText && <Distance {...result} />}
         </View>
         {churchName ? (
           <View style={styles.iconLabel}>
@@ -63,8 +70,10 @@ function ChurchHeading({ church, distanceKm }: MassResult) {
 
 export function MassResultCard({ result, search }: { result: MassResult; search: MassSearch }) {
   const { navigate } = useNavigation();
+  const { isLargeText } = useLayout();
   const { parish } = result.church;
   const massDates = [...new Set(result.masses.map((mass) => mass.date))];
+  const findFeast = (date: string) => search.feasts.find((feast) => feast.date === date);
   const renderDate = (date: string) =>
     (search.dates.length > 1 || date !== search.now.date) && (
       <AppText variant="badge" color="textSecondary">
@@ -85,17 +94,21 @@ export function MassResultCard({ result, search }: { result: MassResult; search:
             <MassTimes
               masses={result.masses.filter((mass) => mass.date === date)}
               now={search.now}
-              isFeast={search.feasts.some((feast) => feast.date === date)}
-              hasStreamBadge
+              isFeast={findFeast(date) !== undefined}
             />
           </Fragment>
         ))}
+        {isLargeText && <Distance {...result} />}
       </AppPressable>
       {result.unpublishedDates.map((date) => (
         <Fragment key={date}>{renderDate(date)}</Fragment>
       ))}
       {result.unpublishedDates.length > 0 && (
-        <DayStatusNote status="unpublished" phone={parish.phone} />
+        <DayStatusNote
+          status="unpublished"
+          phone={parish.phone}
+          isLiturgyOnly={result.unpublishedDates.every((date) => findFeast(date)?.note)}
+        />
       )}
     </SurfaceCard>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, ChipGroup, ChoiceChip, MessageBanner } from '@/components';
 import { useNearMe } from '@/features/faithful/parishes';
+import { useLayout } from '@/hooks/useLayout';
 import { formatDate, formatRelativeDate, formatTime } from '@/i18n/format';
 import { spacing } from '@/theme';
 import { capitalizeText } from '@/utils/text';
@@ -11,6 +12,7 @@ import type { EveSection } from '../hooks/useHolyDaySearch';
 import type { MassSearch } from '../hooks/useMassSearch';
 import { isSameWindow, WHOLE_DAY, type MassFilter } from '../massFilter';
 import { countMasses, type MassResult } from '../massSearch';
+import { FeastBanners } from './FeastBanners';
 import { HolyDaySections } from './HolyDaySections';
 import { LocationBanner } from './LocationBanner';
 
@@ -45,19 +47,24 @@ function FilterChip({ filter, search: { dates, now }, onOpenFilters }: ResultsHe
 function ResultSummary({ results }: { results: MassResult[] }) {
   const { t } = useTranslation();
   const { position, isLocating } = useNearMe();
+  const { isLargeText } = useLayout();
   const { massCount, churchCount } = countMasses(results);
   if (massCount === 0) return null;
 
   const order = position ? 'distance' : 'alphabetical';
+  const masses = t('parishes.findMass.massCount', { count: massCount });
+  const churches = t('parishes.findMass.churchCount', { count: churchCount });
 
   return (
     <View aria-live="polite" style={styles.summary}>
       <AppText variant="label" style={styles.summaryText}>
-        {`${t('parishes.findMass.massCount', { count: massCount })} ${t('parishes.findMass.churchCount', { count: churchCount })}`}
+        {isLargeText ? masses : `${masses} ${churches}`}
       </AppText>
-      <AppText variant="caption" color="textSecondary" style={styles.summaryText}>
-        {t(`parishes.findMass.order.${isLocating ? 'locating' : order}`)}
-      </AppText>
+      {(!isLargeText || isLocating) && (
+        <AppText variant="caption" color="textSecondary" style={styles.summaryText}>
+          {t(`parishes.findMass.order.${isLocating ? 'locating' : order}`)}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -89,14 +96,7 @@ export function ResultsHeader(props: ResultsHeaderProps) {
           })}
         />
       )}
-      {feasts.length > 0 && (
-        <MessageBanner
-          tone="info"
-          icon="calendar-dots"
-          title={feasts.map((feast) => feast.name).join(' · ')}
-          message={t('parishes.findMass.feastHint')}
-        />
-      )}
+      <FeastBanners feasts={feasts} />
       <ResultSummary results={results} />
     </>
   );

@@ -64,14 +64,14 @@ export function TimeFields({ timeWindow, onChange }: TimeFieldsProps) {
           </AppText>
         }
       />
-      <SegmentedControl<TimeWindow>
+      <SegmentedControl
         label={t('parishes.filters.hours')}
-        options={PRESETS.map(({ name, value }) => ({
-          value,
+        options={PRESETS.map(({ name }, index) => ({
+          value: index,
           label: t(`parishes.filters.preset.${name}`),
         }))}
-        value={PRESETS.find(({ value }) => isSameWindow(value, timeWindow))?.value ?? timeWindow}
-        onChange={onChange}
+        value={PRESETS.findIndex(({ value }) => isSameWindow(value, timeWindow))}
+        onChange={(index) => onChange(PRESETS[index]?.value ?? timeWindow)}
       />
       <View style={[styles.fields, !isCompact && styles.row]}>
         <TimeStepper

@@ -36,6 +36,7 @@ export function useMassSearch(filter: MassFilter, searchTerm: string) {
     dates,
     query: combineQueries([parishesQuery, scheduleQuery], index),
     results: findMasses(churches, { dates, timeWindow: filter, now, position }),
+    isChurchUnknown: searchTerm !== '' && churches.length === 0,
     feasts: schedule?.feasts.filter((feast) => dates.includes(feast.date)) ?? [],
     /** Dates past the end of a schedule that was cached on an earlier day. */
     missingDates: dates.filter((date) => schedule && date > schedule.endDate),

@@ -5,6 +5,7 @@ import { setNow } from '@test/clock';
 import { createMass, createSchedule } from '@test/factories/parishes';
 import { mockParishApi } from '@test/factories/parishesApi';
 import { renderScreen } from '@test/renderScreen';
+import { setWindow } from '@test/window';
 
 import { FindMassScreen } from './FindMassScreen';
 
@@ -33,11 +34,11 @@ test('counts down to the next Mass', async () => {
   expect(await screen.findByText('17:00 · in 40 min')).toBeOnTheScreen();
 });
 
-test('a streamed Mass has a badge', async () => {
-  mockParishApi({ masses: [createMass({ isStreamed: true })] });
+test('the stream badge names only the streamed Mass', async () => {
+  mockParishApi({ masses: [createMass({ isStreamed: true }), createMass({ time: '20:00' })] });
   await renderScreen(FindMassScreen);
 
-  expect(await screen.findByText('Stream')).toBeOnTheScreen();
+  expect(await screen.findByText('Stream: 18:00')).toBeOnTheScreen();
 });
 
 test('reads no location before Near me is pressed', async () => {
@@ -59,7 +60,7 @@ test('a filial church without coordinates shows an approximate distance', async 
 });
 
 test.each([
-  ['denied', 'Retry'],
+  ['denied', 'Allow location'],
   ['unavailable', 'Retry'],
   ['blocked', 'Open settings'],
 ])('%s location explains the order and offers %s', async (failure, action) => {
@@ -134,4 +135,48 @@ test('an expired offline copy shows No connection', async () => {
   await relaunchOffline('2027-02-11T10:00:00Z');
 
   expect(await screen.findByRole('heading', { name: 'No connection' })).toBeOnTheScreen();
+});
+
+test('Good Friday says that there is no Mass', async () => {
+  const date = '2027-02-03';
+  const feasts = [{ date, name: 'Wielki Piątek', isObligation: false, note: 'Nie ma Mszy.' }];
+  const parishDays = [{ parishId: 1, date, status: 'unpublished' }];
+  mockParishApi({ schedule: createSchedule([], { feasts, parishDays }) });
+  await renderScreen(FindMassScreen);
+
+  expect(await screen.findByText('Nie ma Mszy.')).toBeOnTheScreen();
+  expect(screen.getByText('The parish has not given the time of the liturgy.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Gdańsk', 'No church found'],
+  ['Jadwigi', 'No Masses found'],
+])('without any Mass, a search for %s says "%s"', async (searchTerm, expectedTitle) => {
+  mockParishApi();
+  await renderScreen(FindMassScreen);
+  await fireEvent.press(screen.getByRole('button', { name: 'Search for a church' }));
+
+  await fireEvent.changeText(screen.getByLabelText('Town or patron'), searchTerm);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('at large text, the summary is only the Mass count', async () => {
+  setWindow({ fontScale: 1.5 });
+  mockParishApi({ masses: [createMass()] });
+  await renderScreen(FindMassScreen);
+
+  expect((await screen.findByText('1 Mass')).parent).toHaveTextContent('1 Mass');
+});
+
+test('at large text, the distance follows the times', async () => {
+  setWindow({ fontScale: 1.5 });
+  mockParishApi({ masses: [createMass()] });
+  const { services } = await renderScreen(FindMassScreen);
+  services.location.getPosition.mockResolvedValue({ position: { lat: 50.461, lng: 23.42 } });
+
+  await pressNearMe();
+  await screen.findByText('1.2 km');
+
+  expect(screen.getByTestId('mass-result')).toHaveTextContent(/18:00.*1.2 km$/);
 });

@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, ListSkeleton, QueryList, Screen, SearchField, TabHeader } from '@/components';
+import {
+  IconButton,
+  ListSkeleton,
+  QueryList,
+  Screen,
+  SearchField,
+  TabHeader,
+  type StateViewProps,
+} from '@/components';
 import type { TabScreenProps } from '@/types/navigation';
 import { addDays } from '@/utils/dates';
 
@@ -33,6 +41,17 @@ export function FindMassScreen(screenProps: TabScreenProps<'FindMass'>) {
     setIsSheetOpen(true);
   };
   const showTomorrow = () => setFilter(selectDate(filter, addDays(search.now.date, 1)));
+  const emptyState: StateViewProps = search.isChurchUnknown
+    ? {
+        icon: 'magnifying-glass',
+        title: t('parishes.findMass.noChurchTitle'),
+        message: t('parishes.catalogue.emptyMessage'),
+      }
+    : {
+        icon: 'clock',
+        title: t('parishes.findMass.emptyTitle'),
+        message: t('parishes.findMass.emptyMessage'),
+      };
 
   return (
     <Screen>
@@ -77,9 +96,7 @@ export function FindMassScreen(screenProps: TabScreenProps<'FindMass'>) {
         footer={<ResultsFooter search={search} onShowTomorrow={showTomorrow} />}
         skeleton={<ListSkeleton thumbnailSize={60} rowCount={7} />}
         empty={{
-          icon: 'clock',
-          title: t('parishes.findMass.emptyTitle'),
-          message: t('parishes.findMass.emptyMessage'),
+          ...emptyState,
           action: { label: t('parishes.clearFilters'), onPress: clearFilters },
         }}
       />

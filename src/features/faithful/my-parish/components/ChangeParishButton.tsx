@@ -2,33 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, LabeledButton } from '@/components';
-import { useLayout } from '@/hooks/useLayout';
+import { LabeledButton } from '@/components';
 import { spacing } from '@/theme';
 
 export function ChangeParishButton() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { isLargeText } = useLayout();
-  const label = t('parishes.myParish.changeParish');
-  const buttonProps = {
-    icon: 'arrows-left-right',
-    onPress: () => navigate('ParishCatalogue', { mode: 'pick' }),
-  } as const;
 
   return (
     <View style={styles.header}>
-      {isLargeText ? (
-        <IconButton label={label} {...buttonProps} />
-      ) : (
-        <LabeledButton
-          variant="surface"
-          size="pill"
-          label={t('parishes.myParish.change')}
-          aria-label={label}
-          {...buttonProps}
-        />
-      )}
+      <LabeledButton
+        variant="surface"
+        size="pill"
+        icon="arrows-left-right"
+        label={t('parishes.myParish.change')}
+        aria-label={t('parishes.myParish.changeParish')}
+        onPress={() => navigate('ParishCatalogue', { mode: 'pick' })}
+      />
     </View>
   );
 }

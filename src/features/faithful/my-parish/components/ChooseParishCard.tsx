@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ArchIcon, ListGroup, ListRow } from '@/components';
 
-export function ChooseParishCard({ purpose }: { purpose: 'contact' | 'confession' | 'nextMass' }) {
+interface ChooseParishCardProps {
+  purpose: 'contact' | 'sickCall' | 'confession' | 'nextMass';
+}
+
+export function ChooseParishCard({ purpose }: ChooseParishCardProps) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
 

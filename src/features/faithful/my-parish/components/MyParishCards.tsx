@@ -4,6 +4,7 @@ import { ListGroup } from '@/components';
 import {
   DevotionHours,
   PhoneRow,
+  SickCallRow,
   useMyParishId,
   useParishQuery,
 } from '@/features/faithful/parishes';
@@ -12,7 +13,7 @@ import type { Parish } from '@/services/api/generated';
 import { ChooseParishCard } from './ChooseParishCard';
 import { MyParishLink, PendingCard } from './MyParishLink';
 
-type Purpose = 'contact' | 'confession';
+type Purpose = 'contact' | 'sickCall' | 'confession';
 
 function CallCard({ parish, title }: { parish: Parish; title: string }) {
   if (!parish.phone) return <MyParishLink title={title} subtitle={parish.name} />;
@@ -24,6 +25,18 @@ function CallCard({ parish, title }: { parish: Parish; title: string }) {
   );
 }
 
+function SickCallCard({ parish }: { parish: Parish }) {
+  const { t } = useTranslation();
+  const phone = parish.sickCallPhone ?? parish.phone;
+  if (!phone) return <MyParishLink title={t('parishes.contact.sickCall')} subtitle={parish.name} />;
+
+  return (
+    <ListGroup>
+      <SickCallRow phone={phone} />
+    </ListGroup>
+  );
+}
+
 function ChosenParishCard({ parishId, purpose }: { parishId: number; purpose: Purpose }) {
   const { t } = useTranslation();
   const query = useParishQuery(parishId);
@@ -31,6 +44,7 @@ function ChosenParishCard({ parishId, purpose }: { parishId: number; purpose: Pu
 
   if (parish === undefined) return <PendingCard query={query} />;
   if (parish === null) return <ChooseParishCard purpose={purpose} />;
+  if (purpose === 'sickCall') return <SickCallCard parish={parish} />;
   if (purpose === 'contact')
     return <CallCard parish={parish} title={t('parishes.myParish.office')} />;
   return (
@@ -51,6 +65,10 @@ function MyParishCard({ purpose }: { purpose: Purpose }) {
 
 export function MyParishContactCard() {
   return <MyParishCard purpose="contact" />;
+}
+
+export function MyParishSickCallCard() {
+  return <MyParishCard purpose="sickCall" />;
 }
 
 export function MyParishConfessionHours() {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useIsStale } from '@/components';
 import {
   combineQueries,
-  findNextMass,
   ParishStreamCard,
+  resolveNextMass,
   useMyParishId,
   useParishQuery,
   useWeekScheduleQuery,
@@ -27,20 +27,15 @@ interface NextMassProps {
 function NextMass({ parish, schedule, cachedAt }: NextMassProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const mass = findNextMass(schedule, parish.id, now);
-  const unpublishedDate = schedule.parishDays.find(
-    (day) => day.parishId === parish.id && day.status === 'unpublished' && day.date >= now.date,
-  )?.date;
+  const { mass, unpublishedDate } = resolveNextMass(schedule, parish, now);
 
-  // In both cases an earlier Mass may exist, so `mass` cannot be called the next one.
-  if (unpublishedDate && (!mass || unpublishedDate < mass.date)) {
+  if (unpublishedDate) {
     const day = capitalizeText(formatRelativeDate(unpublishedDate, now.date));
-    return (
-      <MyParishLink title={parish.name} subtitle={t('parishes.myParish.unpublishedDay', { day })} />
-    );
+    const status = t('parishes.myParish.unpublishedDay', { day });
+    const note = schedule.feasts.find((feast) => feast.date === unpublishedDate)?.note;
+    return <MyParishLink title={parish.name} subtitle={note ? `${status}. ${note}` : status} />;
   }
-  if (!mass || parish.unparsedSchedules.length > 0)
-    return <MyParishLink title={parish.name} subtitle={t('parishes.myParish.seeHours')} />;
+  if (!mass) return <MyParishLink title={parish.name} subtitle={t('parishes.myParish.seeHours')} />;
 
   return <NextMassBanner parishName={parish.name} mass={mass} now={now} cachedAt={cachedAt} />;
 }

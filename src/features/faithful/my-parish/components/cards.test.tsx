@@ -51,6 +51,15 @@ test('no Mass is called the next one while earlier hours are unpublished', async
   expect(await screen.findByText('Today: the parish has not given its hours')).toBeOnTheScreen();
 });
 
+test('an unpublished Good Friday adds its note', async () => {
+  const date = '2027-02-03';
+  const feasts = [{ date, name: 'Wielki Piątek', isObligation: false, note: 'Nie ma Mszy.' }];
+  const parishDays = [{ parishId: 1, date, status: 'unpublished' }];
+  await renderWithParish(NextMassCard, { schedule: createSchedule([], { feasts, parishDays }) });
+
+  expect(await screen.findByText(/^Today: .* Nie ma Mszy.$/)).toBeOnTheScreen();
+});
+
 test('a live stream opens from Today', async () => {
   const stream = createStream({ streamLiveNow: true });
   const parishes = [createParish({ streamUrl: stream.streamUrl })];

@@ -2,9 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setMyParishId } from '@/features/faithful/parishes';
 import { setNow } from '@test/clock';
-import { createIntention } from '@test/factories/parishes';
+import { createIntention, createMass } from '@test/factories/parishes';
 import { mockParishApi } from '@test/factories/parishesApi';
 import { renderScreen } from '@test/renderScreen';
+import { setWindow } from '@test/window';
 
 import { MyParishScreen } from './MyParishScreen';
 
@@ -66,4 +67,28 @@ test('shows the announcements', async () => {
   });
 
   expect(await screen.findByText('Zapraszamy na nowennę.')).toBeOnTheScreen();
+});
+
+test('a badge explains the camera icon of a streamed Mass', async () => {
+  await openSection('Masses', { masses: [createMass({ isStreamed: true })] });
+
+  expect(await screen.findByText('Stream: 18:00')).toBeOnTheScreen();
+});
+
+test('at large text, the Masses precede the address and the contacts', async () => {
+  setWindow({ fontScale: 1.5 });
+  await openSection('Masses', { masses: [createMass()] });
+  await screen.findByText('18:00');
+
+  const [first, second, third] = screen.getAllByText(/^18:00$|Lipowa|^Call$/);
+  expect(first).toHaveTextContent('18:00');
+  expect(second).toHaveTextContent(/Lipowa/);
+  expect(third).toHaveTextContent('Call');
+});
+
+test('at large text, the change button keeps its word', async () => {
+  setWindow({ fontScale: 1.5 });
+  await openSection('Masses');
+
+  expect(screen.getByRole('button', { name: 'Change parish' })).toHaveTextContent('Change');
 });

@@ -13,6 +13,8 @@ import {
   useParishQuery,
   useParishRefresh,
 } from '@/features/faithful/parishes';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
 import type { TabScreenProps } from '@/types/navigation';
 
 import { AnnouncementsSection } from '../components/AnnouncementsSection';
@@ -28,6 +30,7 @@ function ParishPage({
   route,
 }: TabScreenProps<'MyParish'> & { parishId: number }) {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const refreshParish = useParishRefresh();
   const query = useParishQuery(parishId);
   const { data: parish, fallback } = useQueryContent({ query, skeleton: <HeroSkeleton /> });
@@ -44,10 +47,11 @@ function ParishPage({
           header={<ChangeParishButton />}
         />
       }
+      overlap={isLargeText ? -spacing.sm : undefined}
       statusBarColor={getHeroColor(parishId)}
       onRefresh={refreshParish}
     >
-      <ContactActions parish={parish} />
+      {!isLargeText && <ContactActions parish={parish} />}
       <SegmentedControl
         label={t('parishes.myParish.title')}
         options={SECTIONS.map((value) => ({
@@ -57,15 +61,17 @@ function ParishPage({
         value={section}
         onChange={(value) => navigation.setParams({ section: value })}
       />
+      {section === 'masses' && <ParishSchedule parish={parish} />}
+      {section === 'intentions' && <IntentionsSection parishId={parishId} />}
+      {section === 'announcements' && <AnnouncementsSection parishId={parishId} />}
+      {/* At large text, this card would leave the first screen without a Mass time. */}
+      {isLargeText && <ContactActions parish={parish} caption={formatAddress(parish)} />}
       {section === 'masses' && (
         <>
-          <ParishSchedule parish={parish} />
           {parish.streamUrl ? <ParishStreamCard parishId={parishId} /> : null}
           <ParishOffice parish={parish} />
         </>
       )}
-      {section === 'intentions' && <IntentionsSection parishId={parishId} />}
-      {section === 'announcements' && <AnnouncementsSection parishId={parishId} />}
     </HeroScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FilterChips, SearchField, SegmentedControl } from '@/components';
+import { FilterChips, SearchField, SegmentedControl, SheetChip } from '@/components';
 import { useLayout } from '@/hooks/useLayout';
 
 import { SEARCH_FIELDS, type ParishFilter } from '../parishSearch';
@@ -17,7 +17,21 @@ export function CatalogueFilters({ filter, onChange }: CatalogueFiltersProps) {
   const { isCompact, isLargeText } = useLayout();
   // The chips would take two rows on a narrow phone.
   const TypeControl = isCompact && !isLargeText ? SegmentedControl : FilterChips;
-  const FieldControl = isLargeText ? FilterChips : SegmentedControl;
+  const fieldProps = {
+    label: t('parishes.catalogue.searchBy'),
+    options: SEARCH_FIELDS.map((value) => ({
+      value,
+      label: t(`parishes.catalogue.field.${value}`),
+    })),
+    value: filter.searchField,
+    onChange: (searchField: ParishFilter['searchField']) => onChange({ ...filter, searchField }),
+  };
+  const field = t(`parishes.catalogue.field.${filter.searchField}`).toLowerCase();
+  const fieldControl = isCompact ? (
+    <SheetChip {...fieldProps} chipLabel={t('parishes.catalogue.searchIn', { field })} />
+  ) : (
+    <SegmentedControl {...fieldProps} />
+  );
 
   return (
     <>
@@ -26,17 +40,7 @@ export function CatalogueFilters({ filter, onChange }: CatalogueFiltersProps) {
         value={filter.searchTerm}
         onChange={(searchTerm) => onChange({ ...filter, searchTerm })}
       />
-      {filter.searchTerm !== '' && (
-        <FieldControl
-          label={t('parishes.catalogue.searchBy')}
-          options={SEARCH_FIELDS.map((value) => ({
-            value,
-            label: t(`parishes.catalogue.field.${value}`),
-          }))}
-          value={filter.searchField}
-          onChange={(searchField) => onChange({ ...filter, searchField })}
-        />
-      )}
+      {filter.searchTerm !== '' && fieldControl}
       <TypeControl
         label={t('parishes.catalogue.typeLabel')}
         options={TYPES.map((value) => ({ value, label: t(`parishes.catalogue.type.${value}`) }))}

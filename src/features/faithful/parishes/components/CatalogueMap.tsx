@@ -63,7 +63,7 @@ export function CatalogueMap({ parishes, header, placeholder, onOpenParish }: Ca
 }
 
 const styles = StyleSheet.create({
-  header: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
+  header: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
   headerContent: {
     gap: spacing.cardGap,
     paddingHorizontal: spacing.screenPadding,

@@ -38,12 +38,18 @@ function ContactAction({ icon, label, onPress }: ContactActionProps) {
   );
 }
 
-export function ContactActions({ parish }: { parish: Parish }) {
+export function ContactActions({ parish, caption }: { parish: Parish; caption?: string }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { phone, email, website } = parish;
 
   return (
-    <SurfaceCard isRaised style={useStyles().card}>
+    <SurfaceCard isRaised style={styles.card}>
+      {caption ? (
+        <AppText variant="bodySmall" selectable style={styles.caption}>
+          {caption}
+        </AppText>
+      ) : null}
       {phone ? (
         <ContactAction
           icon="phone"
@@ -82,6 +88,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.sm,
   },
+  caption: { width: '100%', paddingHorizontal: spacing.sm },
   action: { flexGrow: 1, minWidth: '25%', alignItems: 'center', gap: 6 },
   wideAction: { minWidth: '50%' },
   circle: {

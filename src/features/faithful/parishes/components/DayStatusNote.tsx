@@ -6,16 +6,19 @@ import type { ParishDayStatus } from '@/services/api/generated';
 interface DayStatusNoteProps {
   status: ParishDayStatus | undefined;
   phone: string | null;
+  /** The day has one liturgy in place of its Masses. */
+  isLiturgyOnly?: boolean;
 }
 
 /** Explains a day without Masses. */
-export function DayStatusNote({ status, phone }: DayStatusNoteProps) {
+export function DayStatusNote({ status, phone, isLiturgyOnly }: DayStatusNoteProps) {
   const { t } = useTranslation();
+  const messageKey = status === 'unpublished' && isLiturgyOnly ? 'unpublishedLiturgy' : status;
 
   return (
     <>
       <AppText variant="bodySmall" color="textSecondary">
-        {t(`parishes.schedule.status.${status ?? 'unlisted'}`)}
+        {t(`parishes.schedule.status.${messageKey ?? 'unlisted'}`)}
       </AppText>
       {status === 'unpublished' && phone ? (
         <LabeledButton

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, ListGroup, ListRow } from '@/components';
-import { useToday } from '@/hooks/useClock';
+import { useNow } from '@/hooks/useClock';
 import { formatDateRange } from '@/i18n/format';
 import { spacing } from '@/theme';
 
@@ -47,9 +47,9 @@ interface DevotionHoursProps {
 
 export function DevotionHours({ parishId, kind, subtitle, fallback }: DevotionHoursProps) {
   const { t } = useTranslation();
-  const today = useToday();
+  const now = useNow();
   const schedule = useWeekScheduleQuery().data;
-  const groups = schedule ? groupDevotionDays(schedule, parishId, today, kind) : [];
+  const groups = schedule ? groupDevotionDays(schedule, parishId, now, kind) : [];
   if (groups.length === 0) return fallback;
 
   return (
@@ -61,7 +61,7 @@ export function DevotionHours({ parishId, kind, subtitle, fallback }: DevotionHo
         subtitle={subtitle}
       />
       {groups.map((group) => (
-        <DevotionDay key={group.startDate} group={group} today={today} />
+        <DevotionDay key={group.startDate} group={group} today={now.date} />
       ))}
     </ListGroup>
   );

@@ -1,26 +1,30 @@
 import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components';
 import { formatDate, formatDateRange } from '@/i18n/format';
+import type { MassOccurrence, Parish } from '@/services/api/generated';
 import { spacing } from '@/theme';
 import { addDays, getWeekday } from '@/utils/dates';
 import { comparePolish } from '@/utils/text';
 import type { WarsawTime } from '@/utils/warsawTime';
 
 import { formatWeekdayRange } from '../format';
-import type { DayGroup } from '../schedule';
+import { isLastMassPast, type DayGroup } from '../schedule';
 import { DayStatusNote } from './DayStatusNote';
 import { MassTimes } from './MassTimes';
 
 interface MassDayGroupProps {
   group: DayGroup;
   now: WarsawTime;
-  phone: string | null;
+  parish: Parish;
+  nextMass?: MassOccurrence;
 }
 
-export function MassDayGroup({ group, now, phone }: MassDayGroupProps) {
-  const { occurrences, feastName } = group;
+export function MassDayGroup({ group, now, parish, nextMass }: MassDayGroupProps) {
+  const { t } = useTranslation();
+  const { occurrences, feast } = group;
   // The parish church has the empty name, so it sorts first.
   const churchNames = [...new Set(occurrences.map((mass) => mass.churchName ?? ''))].sort(
     comparePolish,
@@ -45,22 +49,37 @@ export function MassDayGroup({ group, now, phone }: MassDayGroupProps) {
             : formatDateRange(group)}
         </AppText>
       </View>
-      {feastName ? (
+      {feast && (
         <AppText variant="badge" color="textAccent">
-          {feastName}
+          {feast.name}
+        </AppText>
+      )}
+      {feast?.note ? (
+        <AppText variant="bodySmall" accessibilityLanguage="pl">
+          {feast.note}
         </AppText>
       ) : null}
+      {isLastMassPast(group, parish, now) && (
+        <AppText variant="bodySmall">{t('parishes.schedule.noneLeftToday')}</AppText>
+      )}
       {churchNames.map((churchName) => (
         <Fragment key={churchName}>
           {churchName ? <AppText variant="label">{churchName}</AppText> : null}
           <MassTimes
             masses={occurrences.filter((mass) => (mass.churchName ?? '') === churchName)}
             now={now}
-            isFeast={feastName !== undefined}
+            isFeast={feast !== undefined}
+            highlightedMass={nextMass}
           />
         </Fragment>
       ))}
-      {occurrences.length === 0 && <DayStatusNote status={group.status} phone={phone} />}
+      {occurrences.length === 0 && (
+        <DayStatusNote
+          status={group.status}
+          phone={parish.phone}
+          isLiturgyOnly={Boolean(feast?.note)}
+        />
+      )}
     </View>
   );
 }

@@ -11,22 +11,32 @@ import type { WarsawTime } from '@/utils/warsawTime';
 interface TimeChipProps {
   label: string;
   isHighlighted?: boolean;
+  isPast?: boolean;
   isStreamed?: boolean;
 }
 
-export function TimeChip({ label, isHighlighted, isStreamed }: TimeChipProps) {
+export function TimeChip({ label, isHighlighted, isPast, isStreamed }: TimeChipProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const color = isHighlighted ? 'onAccent' : 'textPrimary';
+  const color = isHighlighted ? 'onAccent' : isPast ? 'textSecondary' : undefined;
+  const spokenLabel = t(isPast ? 'parishes.schedule.pastTime' : 'parishes.schedule.nextTime', {
+    time: label,
+  });
 
   return (
-    <View style={[styles.chip, isHighlighted && styles.highlightedChip]}>
-      <AppText testID="time" variant="label" color={color} style={styles.chipLabel}>
+    <View style={[styles.chip, isPast && styles.pastChip, isHighlighted && styles.highlightedChip]}>
+      <AppText
+        testID="time"
+        variant="label"
+        color={color}
+        aria-label={isPast || isHighlighted ? spokenLabel : undefined}
+        style={styles.chipLabel}
+      >
         {label}
       </AppText>
       {isStreamed && (
         <View accessible role="img" aria-label={t('parishes.schedule.stream')}>
-          <Icon name="video-camera" size={16} color={isHighlighted ? color : 'info'} isFilled />
+          <Icon name="video-camera" size={16} color={color ?? 'info'} isFilled />
         </View>
       )}
     </View>
@@ -52,18 +62,25 @@ interface MassTimesProps {
   masses: MassOccurrence[];
   now: WarsawTime;
   isFeast: boolean;
-  hasStreamBadge?: boolean;
+  /** Drawn in gold even when it is too far ahead for a countdown. */
+  highlightedMass?: MassOccurrence;
 }
 
-export function MassTimes({ masses, now, isFeast, hasStreamBadge }: MassTimesProps) {
+export function MassTimes({ masses, now, isFeast, highlightedMass }: MassTimesProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const nextMass = masses.find((mass) => isUpcoming(mass, now));
   const minuteCount = nextMass && getCountdownMinutes(nextMass, now);
   const isConfirmed = masses.every((mass) => mass.isConfirmed);
+  const streamedMasses = masses.filter((mass) => mass.isStreamed && isUpcoming(mass, now));
+  const streamTimes = streamedMasses.map((mass) => formatTime(mass.time));
 
   return (
     <View style={styles.times}>
+      {!isConfirmed && <StatusLabel tone="warning" label={t('parishes.schedule.unconfirmed')} />}
+      {isConfirmed && isFeast && (
+        <StatusLabel tone="success" label={t('parishes.schedule.confirmed')} />
+      )}
       <View style={styles.chips}>
         {masses.map((mass) => {
           const time = formatTime(mass.time);
@@ -74,24 +91,23 @@ export function MassTimes({ masses, now, isFeast, hasStreamBadge }: MassTimesPro
               label={
                 isSoon ? `${time} · ${t('parishes.schedule.countdown', { minuteCount })}` : time
               }
-              isHighlighted={isSoon}
-              isStreamed={mass.isStreamed}
+              isHighlighted={isSoon || mass === highlightedMass}
+              isPast={!isUpcoming(mass, now)}
+              isStreamed={streamedMasses.includes(mass)}
             />
           );
         })}
-        {hasStreamBadge && masses.some((mass) => mass.isStreamed) && (
-          <View style={styles.badge}>
-            <StatusLabel tone="info" icon="video-camera" label={t('parishes.schedule.stream')} />
-          </View>
-        )}
       </View>
+      {streamTimes.length > 0 && (
+        <StatusLabel
+          tone="info"
+          icon="video-camera"
+          label={t('parishes.schedule.streamTimes', { times: streamTimes.join(', ') })}
+        />
+      )}
       {masses.map((mass) => (
         <MassNote key={mass.time + mass.kind} mass={mass} />
       ))}
-      {!isConfirmed && <StatusLabel tone="warning" label={t('parishes.schedule.unconfirmed')} />}
-      {isConfirmed && isFeast && (
-        <StatusLabel tone="success" label={t('parishes.schedule.confirmed')} />
-      )}
     </View>
   );
 }
@@ -111,7 +127,7 @@ const useStyles = createStyles(({ scheme, colors }) => ({
     borderRadius: radius.md,
     backgroundColor: scheme === 'dark' ? colors.surfaceMuted : colors.background,
   },
+  pastChip: { borderWidth: 1, borderColor: colors.border, backgroundColor: 'transparent' },
   highlightedChip: { backgroundColor: colors.accent },
   chipLabel: { flexShrink: 1 },
-  badge: { maxWidth: '100%' },
 }));

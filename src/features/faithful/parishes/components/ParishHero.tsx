@@ -74,6 +74,7 @@ function HeroPicture({ parish }: { parish: Parish }) {
 
 interface ParishHeroProps {
   parish: Parish;
+  /** Hidden at large text, where the screen shows it below its section. */
   subtitle: string;
   /** Floats over the picture. */
   header: ReactNode;
@@ -81,12 +82,13 @@ interface ParishHeroProps {
 
 export function ParishHero({ parish, subtitle, header }: ParishHeroProps) {
   const { top } = useSafeAreaInsets();
+  const { isLargeText } = useLayout();
 
   return (
     <View style={{ backgroundColor: getHeroColor(parish.id) }}>
       <View style={[styles.header, { top }]}>{header}</View>
       <HeroPicture parish={parish} />
-      <View style={styles.text}>
+      <View style={[styles.text, !isLargeText && styles.overlapped]}>
         <AppText
           role="heading"
           variant={parish.name.length > MAX_SHORT_NAME_LENGTH ? 'title' : 'headline'}
@@ -94,9 +96,11 @@ export function ParishHero({ parish, subtitle, header }: ParishHeroProps) {
         >
           {parish.name}
         </AppText>
-        <AppText variant="bodySmall" color="onBrandSecondary">
-          {subtitle}
-        </AppText>
+        {!isLargeText && (
+          <AppText variant="bodySmall" color="onBrandSecondary">
+            {subtitle}
+          </AppText>
+        )}
       </View>
     </View>
   );
@@ -105,5 +109,6 @@ export function ParishHero({ parish, subtitle, header }: ParishHeroProps) {
 const styles = StyleSheet.create({
   header: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
   counter: { position: 'absolute', right: spacing.screenPadding, bottom: spacing.md },
-  text: { gap: 2, paddingHorizontal: 20, paddingBottom: HERO_OVERLAP + spacing.md },
+  text: { gap: 2, paddingHorizontal: 20, paddingBottom: spacing.md },
+  overlapped: { paddingBottom: HERO_OVERLAP + spacing.md },
 });

@@ -47,12 +47,7 @@ export function PhoneRow({ phone, ...content }: RowContentProps & { phone: strin
 export function SickCallRow({ phone }: { phone: string }) {
   const { t } = useTranslation();
   return (
-    <PhoneRow
-      icon="first-aid"
-      title={t('parishes.contact.sickCall')}
-      subtitle={phone}
-      phone={phone}
-    />
+    <PhoneRow icon="heart" title={t('parishes.contact.sickCall')} subtitle={phone} phone={phone} />
   );
 }
 

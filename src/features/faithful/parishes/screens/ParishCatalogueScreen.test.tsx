@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { mockParishApi } from '@test/factories/parishesApi';
 import { createFakeServices } from '@test/fakes/services';
 import { renderScreen } from '@test/renderScreen';
+import { setWindow } from '@test/window';
 
 import { ParishCatalogueScreen } from './ParishCatalogueScreen';
 
@@ -46,4 +47,17 @@ test('the map says why it is missing without a token', async () => {
   await pressButton('Map');
 
   expect(await screen.findByText(/Maps are not set up/)).toBeOnTheScreen();
+});
+
+test('on a narrow phone, one chip chooses the search field', async () => {
+  setWindow({ width: 320 });
+  await renderScreen(ParishCatalogueScreen);
+  await screen.findByText('Parafia św. Jadwigi');
+  await fireEvent.changeText(screen.getByLabelText('Town, patron or deanery'), 'Jadwigi');
+
+  await pressButton('Search: any');
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Town' }));
+
+  expect(await screen.findByText('Search: town')).toBeOnTheScreen();
+  expect(screen.getByText('No parishes found')).toBeOnTheScreen();
 });

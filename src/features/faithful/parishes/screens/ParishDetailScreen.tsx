@@ -9,6 +9,8 @@ import {
   ScreenHeader,
 } from '@/components';
 import { ParishClergy } from '@/features/faithful/clergy-directory';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { AddressCard } from '../components/AddressCard';
@@ -21,28 +23,24 @@ import { useParishQuery } from '../hooks/useParishQueries';
 import { useParishRefresh } from '../hooks/useParishRefresh';
 import { setMyParishId, useMyParishId } from '../myParishStore';
 
-function MyParishFooter({ parishId }: { parishId: number }) {
+function MyParishAction({ parishId }: { parishId: number }) {
   const { t } = useTranslation();
   const isMyParish = useMyParishId() === parishId;
 
+  if (isMyParish) return <MessageBanner tone="success" title={t('parishes.detail.isMyParish')} />;
   return (
-    <ScreenFooter>
-      {isMyParish ? (
-        <MessageBanner tone="success" title={t('parishes.detail.isMyParish')} />
-      ) : (
-        <LabeledButton
-          icon="church"
-          isIconFilled
-          label={t('parishes.detail.setMyParish')}
-          onPress={() => setMyParishId(parishId)}
-        />
-      )}
-    </ScreenFooter>
+    <LabeledButton
+      icon="church"
+      isIconFilled
+      label={t('parishes.detail.setMyParish')}
+      onPress={() => setMyParishId(parishId)}
+    />
   );
 }
 
 export function ParishDetailScreen({ route }: RootScreenProps<'ParishDetail'>) {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const refreshParish = useParishRefresh();
   const query = useParishQuery(route.params.parishId);
   const parish = query.data;
@@ -52,16 +50,25 @@ export function ParishDetailScreen({ route }: RootScreenProps<'ParishDetail'>) {
   const subtitle = [parish.town !== parish.deanery && parish.town, deanery]
     .filter(Boolean)
     .join(' · ');
+  const myParishAction = <MyParishAction parishId={parish.id} />;
 
   return (
     <HeroScreen
       hero={<ParishHero parish={parish} subtitle={subtitle} header={<ScreenHeader />} />}
+      overlap={isLargeText ? -spacing.sm : undefined}
       statusBarColor={getHeroColor(parish.id)}
       onRefresh={refreshParish}
-      footer={<MyParishFooter parishId={parish.id} />}
+      footer={!isLargeText && <ScreenFooter>{myParishAction}</ScreenFooter>}
     >
-      <ContactActions parish={parish} />
-      <ParishSchedule parish={parish} />
+      {!isLargeText && <ContactActions parish={parish} />}
+      <ParishSchedule parish={parish} hasHeading />
+      {/* At large text, these would leave the first screen without a Mass time. */}
+      {isLargeText && (
+        <>
+          <ContactActions parish={parish} caption={subtitle} />
+          {myParishAction}
+        </>
+      )}
       {parish.streamUrl ? <ParishStreamCard parishId={parish.id} /> : null}
       <AddressCard parish={parish} />
       <ParishOffice parish={parish} />

@@ -9,7 +9,7 @@ import {
   Paragraphs,
   SectionHeader,
 } from '@/components';
-import { MyParishContactCard } from '@/features/faithful/my-parish';
+import { MyParishContactCard, MyParishSickCallCard } from '@/features/faithful/my-parish';
 import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -23,6 +23,14 @@ export function SacramentScreen({ route, navigation }: RootScreenProps<'Sacramen
   const guide = sacramentsQuery.data?.items.find(({ id }) => id === route.params.sacramentId);
   const screenTitle = t('common.more.sacraments');
   if (!guide) return <MissingItemScreen title={screenTitle} query={sacramentsQuery} />;
+
+  const isUrgent = guide.id === 'anointing';
+  const contactSection = (
+    <>
+      <SectionHeader title={t('prayer.sacraments.contact')} />
+      <Paragraphs text={guide.contact} selectable />
+    </>
+  );
 
   return (
     <HeroScreen
@@ -38,6 +46,12 @@ export function SacramentScreen({ route, navigation }: RootScreenProps<'Sacramen
       onRefresh={sacramentsQuery.refetch}
     >
       <CachedBanner query={sacramentsQuery} />
+      {isUrgent && (
+        <>
+          <MyParishSickCallCard />
+          {contactSection}
+        </>
+      )}
       <SectionHeader title={t('prayer.sacraments.preparation')} />
       <Paragraphs text={guide.preparation} selectable />
       {guide.id === 'penance' && (
@@ -48,9 +62,12 @@ export function SacramentScreen({ route, navigation }: RootScreenProps<'Sacramen
         />
       )}
       <DocumentChecklist guide={guide} />
-      <SectionHeader title={t('prayer.sacraments.contact')} />
-      <Paragraphs text={guide.contact} selectable />
-      <MyParishContactCard />
+      {!isUrgent && (
+        <>
+          {contactSection}
+          <MyParishContactCard />
+        </>
+      )}
     </HeroScreen>
   );
 }
