@@ -3,6 +3,7 @@ import { test } from '../support/fixtures';
 import { storeMyParish } from '../support/parishes';
 import {
   capturePath,
+  capturePrepared,
   captureQueryStates,
   captureScreen,
   waitForContent,
@@ -29,6 +30,13 @@ async function openPreview(page, text) {
   await pressButton(page, 'Zobacz podgląd');
 }
 
+function overrideResponse(page, resource, overrides) {
+  return page.route(`**/parishes/1/${resource}`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...overrides } });
+  });
+}
+
 async function openHolyDayEve(page) {
   await page.clock.install({ time: '2027-01-05T14:00:00Z' });
   await page.goto('/');
@@ -51,6 +59,16 @@ capturePath('parish-editor-intention', `${EDITOR_PATH}?tab=intentions`, (page) =
 capturePath('parish-editor-intention-invalid', `${EDITOR_PATH}/intention`, (page) =>
   pressButton(page, 'Zapisz intencję'),
 );
+capturePath('parish-editor-intention-delete', `${EDITOR_PATH}?tab=intentions`, async (page) => {
+  await pressButton(page, /^\d+:\d\d/);
+  await pressButton(page, 'Usuń intencję');
+  await page.getByText('Usunąć intencję?').waitFor();
+});
+capturePath('parish-editor-discard', `${EDITOR_PATH}/intention`, async (page) => {
+  await page.getByLabel('Treść intencji').fill('Za parafian');
+  await pressButton(page, 'Wstecz');
+  await page.getByText('Odrzucić zmiany?').waitFor();
+});
 capturePath('parish-editor-paste', `${EDITOR_PATH}/paste`);
 capturePath('parish-editor-preview', `${EDITOR_PATH}/paste`, (page) =>
   openPreview(page, PASTED_WEEK),
@@ -66,6 +84,12 @@ capturePath('parish-editor-preview-failed', `${EDITOR_PATH}/paste`, async (page)
 });
 
 capturePath('parish-editor-hours', `${EDITOR_PATH}?tab=hours`);
+capturePrepared(
+  'parish-editor-hours-empty',
+  `${EDITOR_PATH}?tab=hours`,
+  (page) => overrideResponse(page, 'editable-content*', { days: [] }),
+  (page) => page.getByText('Święto pojawi się').scrollIntoViewIfNeeded(),
+);
 capturePath('parish-editor-hours-calendar', `${EDITOR_PATH}?tab=hours`, (page) =>
   pressButton(page, 'Zmień lub odwołaj Msze'),
 );
@@ -74,9 +98,30 @@ capturePath('parish-editor-day-triduum', `${EDITOR_PATH}/hours/2027-03-27`);
 capturePath('parish-editor-day-cancel', `${EDITOR_PATH}/hours/2027-12-24`, (page) =>
   pressButton(page, 'Odwołaj wszystkie Msze'),
 );
+capturePrepared(
+  'parish-editor-day-restore',
+  `${EDITOR_PATH}/hours/2027-12-24`,
+  (page) => overrideResponse(page, 'hours/*', { hasOverride: true }),
+  (page) => pressButton(page, 'Przywróć stały porządek'),
+);
+capturePrepared('parish-editor-day-no-mass', `${EDITOR_PATH}/hours/2027-12-14`, (page) =>
+  overrideResponse(page, 'hours/*', { hasOverride: true, times: [] }),
+);
+capturePath('parish-editor-day-invalid', `${EDITOR_PATH}/hours/2027-12-24`, async (page) => {
+  await pressButton(page, /^\d+:\d\d/);
+  await page.getByRole('textbox', { name: 'Dopisek' }).fill('Roraty z udziałem dzieci');
+  await page.getByRole('textbox', { name: 'Godzina' }).fill('25:70');
+  await pressButton(page, 'Zapisz godziny');
+  await page.getByText('Wpisz godzinę, np.').scrollIntoViewIfNeeded();
+});
 capturePath('parish-editor-day-conflict', `${EDITOR_PATH}/hours/2027-12-24`, async (page) => {
   await page.route('**/parishes/1/hours/*', (route) =>
-    route.request().method() === 'PUT' ? route.fulfill({ status: 409 }) : route.fallback(),
+    route.request().method() === 'PUT'
+      ? route.fulfill({
+          status: 409,
+          json: { code: 'conflict', message: 'The hours have changed.' },
+        })
+      : route.fallback(),
   );
   await pressButton(page, 'Zapisz godziny');
   await page.getByRole('dialog').waitFor();

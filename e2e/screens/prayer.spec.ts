@@ -34,8 +34,11 @@ function overrideFormularies(page, overrides) {
 }
 
 captureQueryStates('lectio', '/lectio?date=2027-02-03');
-capturePrepared('lectio-no-gospel', '/lectio', (page) =>
-  overrideFormularies(page, { sections: [] }),
+capturePrepared(
+  'lectio-no-gospel',
+  '/lectio',
+  (page) => overrideFormularies(page, { sections: [] }),
+  (page) => page.getByText('Możesz modlić się').waitFor(),
 );
 capturePath('lectio-meditation', '/lectio', (page) => advanceSteps(page, 1));
 capturePath('lectio-prayer', '/lectio', (page) => advanceSteps(page, 2));
@@ -79,8 +82,11 @@ capturePath('explanation', '/explanations/1');
 capturePath('explanation-missing', '/explanations/999');
 
 captureQueryStates('liturgy-helper', '/liturgy-helper?date=2027-02-03');
-capturePrepared('liturgy-helper-unpublished', '/liturgy-helper', (page) =>
-  overrideFormularies(page, { massIntro: null, prayersOfFaithful: [] }),
+capturePrepared(
+  'liturgy-helper-unpublished',
+  '/liturgy-helper',
+  (page) => overrideFormularies(page, { massIntro: '', prayersOfFaithful: [] }),
+  (page) => page.getByText('Teksty w przygotowaniu').waitFor(),
 );
 capturePath('liturgy-helper-good-friday', '/liturgy-helper?date=2027-03-26');
 

@@ -18,3 +18,7 @@ export function createAnnouncementDocument(
 export function hasPlaceholder(text: string): boolean {
   return /\[.+\]/.test(text);
 }
+
+export function listPlaceholderLines(text: string): string[] {
+  return text.split(/\r?\n/).filter(hasPlaceholder);
+}

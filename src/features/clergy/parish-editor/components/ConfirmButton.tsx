@@ -6,6 +6,7 @@ interface ConfirmButtonProps extends Omit<LabeledButtonProps, 'onPress'> {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   onConfirm: () => void;
 }
 
@@ -14,6 +15,7 @@ export function ConfirmButton({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   ...buttonProps
 }: ConfirmButtonProps) {
@@ -33,6 +35,7 @@ export function ConfirmButton({
         title={title}
         message={message}
         confirmLabel={confirmLabel}
+        cancelLabel={cancelLabel}
         onConfirm={onConfirm}
       />
     </>

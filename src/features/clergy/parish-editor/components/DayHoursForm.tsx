@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -26,9 +27,10 @@ import { TimeEntryRow } from './TimeEntryRow';
 interface DayHoursFormProps {
   day: DayHours;
   parish: Parish;
+  banner: ReactNode;
 }
 
-export function DayHoursForm({ day, parish }: DayHoursFormProps) {
+export function DayHoursForm({ day, parish, banner }: DayHoursFormProps) {
   const { t } = useTranslation();
   const form = useDayHoursForm(parish.id, day);
   const { mutation, entries, updateEntries } = form;
@@ -38,6 +40,7 @@ export function DayHoursForm({ day, parish }: DayHoursFormProps) {
   return (
     <>
       <ScreenScroll isForm>
+        {banner}
         <SurfaceCard>
           <DatedHeading
             date={day.date}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatDate } from '@/i18n/format';
 import type { DayHours } from '@/services/api/generated';
 import { isCelebration } from '@/utils/massOccurrences';
 
@@ -44,9 +45,10 @@ export function DayResetButtons({
           variant="destructive"
           icon="x"
           label={t('parishEditor.hours.cancel')}
-          title={t('parishEditor.hours.cancelTitle')}
+          title={t('parishEditor.hours.cancelTitle', { date: formatDate(day.date, 'dayMonth') })}
           confirmLabel={t('parishEditor.hours.cancelConfirm')}
-          message={t('parishEditor.hours.noMassMessage')}
+          cancelLabel={t('parishEditor.hours.cancelKeep')}
+          message={t('parishEditor.hours.cancelMessage')}
           disabled={mutation.isPending}
           onConfirm={onCancelMasses}
         />

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { ControlRow, LabeledButton, SurfaceCard, TextField } from '@/components';
+import { ControlRow, LabeledButton, SurfaceCard } from '@/components';
 import type { RejectedLine } from '@/services/api/generated';
+
+import { WrappingField } from './WrappingField';
 
 interface RejectedLineCardProps {
   line: RejectedLine;
@@ -17,13 +18,11 @@ export function RejectedLineCard({ line, onReplace }: RejectedLineCardProps) {
 
   return (
     <SurfaceCard>
-      <TextField
+      <WrappingField
         label={label}
-        multiline
         value={text}
         error={t(`parishEditor.preview.errors.${line.code}`)}
         onChangeText={setText}
-        style={styles.input}
       />
       <ControlRow>
         <LabeledButton
@@ -47,5 +46,3 @@ export function RejectedLineCard({ line, onReplace }: RejectedLineCardProps) {
     </SurfaceCard>
   );
 }
-
-const styles = StyleSheet.create({ input: { minHeight: 76 } });

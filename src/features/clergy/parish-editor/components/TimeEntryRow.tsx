@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, CheckboxRow, FilterChips, LabeledButton, TextField } from '@/components';
+import { AppText, CheckboxRow, FilterChips, LabeledButton } from '@/components';
 import type { Parish, ServiceKind } from '@/services/api/generated';
 import { spacing } from '@/theme';
 import { isCelebration } from '@/utils/massOccurrences';
@@ -10,6 +10,7 @@ import { isCelebration } from '@/utils/massOccurrences';
 import type { EntryErrors, TimeEntry } from '../timeEntries';
 import { TimeField } from './TimeField';
 import { TimeRow } from './TimeRow';
+import { WrappingField } from './WrappingField';
 
 const MAX_NOTE_LENGTH = 200;
 
@@ -83,11 +84,13 @@ export function TimeEntryRow({
           onChange={(endTime) => changeFields({ endTime })}
         />
       )}
-      <TextField
+      <WrappingField
         label={t('parishEditor.hours.note')}
         maxLength={MAX_NOTE_LENGTH}
         value={entry.note}
-        onChangeText={(note) => changeFields({ note })}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        onChangeText={(text) => changeFields({ note: text.replace(/[\r\n]+/g, ' ') })}
       />
       {parish.churches.length > 0 && (
         <FilterChips

@@ -17,7 +17,9 @@ export function TimeRow({ timeLabel, onEdit, children }: TimeRowProps) {
   const editIcon = onEdit && <Icon name="pencil-simple" size={20} color="textSecondary" />;
   const content = (
     <View style={[styles.row, isLargeText && styles.wrappingRow]}>
-      <TimeChip label={timeLabel} />
+      <View style={styles.chip}>
+        <TimeChip label={timeLabel} />
+      </View>
       {isLargeText && editIcon}
       <View style={[styles.text, isLargeText ? styles.stackedText : styles.inlineText]}>
         {children}
@@ -32,6 +34,7 @@ export function TimeRow({ timeLabel, onEdit, children }: TimeRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  chip: { alignSelf: 'flex-start' },
   text: { gap: spacing.xs },
   inlineText: { flex: 1 },
   stackedText: { width: '100%' },

@@ -8,7 +8,9 @@ export function useEditorContent<Data>(
   props: QueryStateProps<Data>,
 ): ReturnType<typeof useQueryContent<Data>> {
   const { t } = useTranslation();
-  const content = useQueryContent(props);
+  // Without data, `requiresConnection` only limits the error state to Retry.
+  const requiresConnection = props.requiresConnection || props.query.data === undefined;
+  const content = useQueryContent({ ...props, requiresConnection });
   if (getErrorStatus(props.query.error) !== 403) return content;
 
   return {

@@ -1,20 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  AppText,
   LabeledButton,
   MessageBanner,
   Screen,
   ScreenHeader,
   ScreenScroll,
-  useQueryContent,
 } from '@/components';
-import { hasPlaceholder, useAnnouncementText } from '@/features/clergy/announcement-helper';
+import {
+  hasPlaceholder,
+  listPlaceholderLines,
+  useAnnouncementText,
+} from '@/features/clergy/announcement-helper';
 import { AnnouncementText } from '@/features/faithful/my-parish';
 import { publishAnnouncement } from '@/services/api/generated';
 import type { ClergyScreenProps } from '@/types/routes/clergy';
 
 import { ConflictSheet } from '../components/ConflictSheet';
 import { SaveFooter } from '../components/SaveFooter';
+import { useEditorContent } from '../hooks/useEditorContent';
 import { useParishMutation } from '../hooks/useParishMutation';
 
 function getPublishState(text: string, publishedBody: string) {
@@ -30,7 +35,7 @@ export function AnnouncementPublishScreen({
   const { t } = useTranslation();
   const { parishId, sunday } = route.params;
   const { text = '', draft, query } = useAnnouncementText(sunday);
-  const { data: template, fallback } = useQueryContent({ query });
+  const { data: template, fallback } = useEditorContent({ query });
   const mutation = useParishMutation({ hasInlineError: true });
   const publishedBody = template?.publishedBody ?? '';
   const state = getPublishState(text, publishedBody);
@@ -57,12 +62,6 @@ export function AnnouncementPublishScreen({
       <ScreenScroll>
         {fallback ?? (
           <>
-            <MessageBanner
-              tone={isPublishable ? 'info' : 'warning'}
-              icon={isPublishable ? 'eye' : undefined}
-              title={t(`parishEditor.announcements.states.${state}.title`)}
-              message={t(`parishEditor.announcements.states.${state}.message`)}
-            />
             <LabeledButton
               variant="outlined"
               icon="pencil-simple"
@@ -71,6 +70,18 @@ export function AnnouncementPublishScreen({
               disabled={mutation.isPending}
               onPress={() => navigation.navigate('AnnouncementEditor', { sunday })}
             />
+            <MessageBanner
+              tone={isPublishable ? 'info' : 'warning'}
+              icon={isPublishable ? 'eye' : undefined}
+              title={t(`parishEditor.announcements.states.${state}.title`)}
+              message={t(`parishEditor.announcements.states.${state}.message`)}
+            >
+              {listPlaceholderLines(text).map((line, index) => (
+                <AppText key={index} variant="label">
+                  {line}
+                </AppText>
+              ))}
+            </MessageBanner>
             <AnnouncementText weekOf={sunday} body={text} />
           </>
         )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenHeader, ScreenScroll } from '@/components';
+import { CachedBanner, Screen, ScreenHeader, ScreenScroll } from '@/components';
 import { combineQueries } from '@/features/faithful/parishes';
 import { useRouteDate } from '@/hooks/useRouteDate';
 import { getDayHours } from '@/services/api/generated';
@@ -20,15 +20,14 @@ export function DayHoursScreen({ route }: ClergyScreenProps<'DayHours'>) {
     getDayHours(parishId, date, options),
   );
   const [parish, day] = [parishQuery.data?.parish, dayQuery.data];
-  const { data: formProps, fallback } = useEditorContent({
-    query: combineQueries([parishQuery, dayQuery], parish && day && { parish, day }),
-  });
+  const query = combineQueries([parishQuery, dayQuery], parish && day && { parish, day });
+  const { data: formProps, fallback } = useEditorContent({ query });
 
   return (
     <Screen>
       <ScreenHeader title={t('parishEditor.hours.title')} />
       {formProps ? (
-        <DayHoursForm key={date} {...formProps} />
+        <DayHoursForm key={date} banner={<CachedBanner query={query} />} {...formProps} />
       ) : (
         <ScreenScroll>{fallback}</ScreenScroll>
       )}

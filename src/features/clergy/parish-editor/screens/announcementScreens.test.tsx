@@ -86,6 +86,13 @@ test('pasting over a draft can be undone', async () => {
   expect(await screen.findByText('Roraty')).toBeOnTheScreen();
 });
 
+test('the banner lists only the lines with a placeholder', async () => {
+  await renderPreview('1. Roraty\n2. Pasterka o [godzina]', 'Kolęda');
+
+  expect(await screen.findByText('2. Pasterka o [godzina]')).toBeOnTheScreen();
+  expect(screen.queryByText('1. Roraty')).toBeNull();
+});
+
 test('publishing sends the draft', async () => {
   apiMock.onPut(ANNOUNCEMENT_PATH).reply(204);
   await renderPreview('Roraty', 'Kolęda');

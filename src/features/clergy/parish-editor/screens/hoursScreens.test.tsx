@@ -12,6 +12,7 @@ import {
 } from '@test/factories/parishEditor';
 import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
+import { setWindow } from '@test/window';
 
 import { DayHoursScreen } from './DayHoursScreen';
 import { ParishEditorScreen } from './ParishEditorScreen';
@@ -108,6 +109,63 @@ test('cancelling the Masses keeps confession', async () => {
   await pressButton('Yes, cancel them');
 
   expect(await waitForSavedTimes()).toMatchObject([{ kind: 'confession' }]);
+});
+
+test('the cancel sheet names the date', async () => {
+  await renderDayForm();
+
+  await pressButton('Cancel all Masses');
+
+  expect(await screen.findByText('Cancel the Masses on 10 February?')).toBeOnTheScreen();
+});
+
+test('Keep the Masses sends nothing', async () => {
+  await renderDayForm();
+
+  await pressButton('Cancel all Masses');
+  await pressButton('Keep the Masses');
+
+  expect(listPutBodies()).toEqual([]);
+});
+
+async function typeNote(text) {
+  await renderDayForm();
+  await pressButton(/^18:00/);
+  await fireEvent.changeText(screen.getByLabelText(/^Note/), text);
+}
+
+test('a lost connection is shown, and the typed note stays', async () => {
+  await typeNote('Roraty');
+
+  await act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Roraty')).toBeOnTheScreen();
+});
+
+test('a day that fails to load offers no link to the readings', async () => {
+  mockEditorApi();
+  apiMock.onGet('/parishes/1/hours/2027-02-11').networkError();
+  await renderScreen(DayHoursScreen, { params: { parishId: 1, date: '2027-02-11' } });
+  await screen.findByText('No connection');
+
+  expect(screen.queryByText(/readings/i)).toBeNull();
+});
+
+test('a pasted line break in a note becomes a space', async () => {
+  await typeNote('Roraty\ndla dzieci');
+
+  await pressButton('Save hours');
+
+  expect(await waitForSavedTimes()).toMatchObject([{ note: 'Roraty dla dzieci' }]);
+});
+
+test('the note field grows with the font scale', async () => {
+  setWindow({ fontScale: 1.5 });
+
+  await typeNote('Roraty');
+
+  expect(screen.getByDisplayValue('Roraty')).toHaveStyle({ minHeight: 114 });
 });
 
 test('a repeated time shows its error', async () => {
