@@ -16,7 +16,7 @@ export function useEditorContent<Data>(
   return {
     fallback: (
       <StateView
-        icon="lock-simple"
+        icon="lock-key"
         title={t('parishEditor.forbidden.title')}
         message={t('parishEditor.forbidden.message')}
       />

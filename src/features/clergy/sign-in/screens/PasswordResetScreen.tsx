@@ -48,7 +48,7 @@ export function PasswordResetScreen({ navigation }: ClergyScreenProps<'PasswordR
         ) : (
           <SurfaceCard style={styles.card}>
             <View style={styles.artwork}>
-              <ArchTile icon="lock-simple" palette="navy" />
+              <ArchTile icon="lock-key" palette="navy" />
             </View>
             <AppText color="textSecondary" align="center">
               {t('clergy.passwordReset.message')}

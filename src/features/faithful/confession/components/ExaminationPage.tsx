@@ -44,7 +44,7 @@ export function ExaminationPage({
       </ListGroup>
       <MessageBanner
         tone="info"
-        icon="lock-simple"
+        icon="lock-key"
         title={t('prayer.confession.privacy.title')}
         message={t('prayer.confession.privacy.message')}
       />

@@ -16,7 +16,7 @@ function CheckedQuestions({ questions }: { questions: string[] }) {
   // Not a MessageBanner: a screen reader would read that live region aloud by itself.
   return (
     <SurfaceCard isRaised>
-      <StatusLabel tone="info" icon="lock-simple" label={t('prayer.confession.summary.title')} />
+      <StatusLabel tone="info" icon="lock-key" label={t('prayer.confession.summary.title')} />
       <Paragraphs text={questions.join('\n\n')} variant="quote" />
       <AppText variant="caption" color="textSecondary">
         {t('prayer.confession.summary.message')}

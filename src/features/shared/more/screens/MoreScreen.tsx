@@ -70,7 +70,7 @@ export function MoreScreen() {
           />
           <LabeledButton
             variant="navy"
-            icon="lock-simple"
+            icon="lock-key"
             isIconFilled
             label={t('common.more.clergyPanel')}
             onPress={() => navigate('Clergy')}

@@ -6,7 +6,7 @@ import type { RootScreenProps } from '@/types/navigation';
 import { InformationCard } from '../components/InformationCard';
 
 const SECTIONS = [
-  ['device', 'lock-simple'],
+  ['device', 'lock-key'],
   ['location', 'map-pin'],
   ['notifications', 'bell'],
   ['usage', 'chart-bar'],

@@ -40,7 +40,7 @@ export function SettingsScreen() {
         <SettingsSection title={t('settings.clergy.title')}>
           <ListGroup>
             <ListRow
-              icon="lock-simple"
+              icon="lock-key"
               title={t('settings.clergy.signIn')}
               onPress={() => navigate('Clergy')}
             />
