@@ -1,11 +1,14 @@
 // Each function runs in the page on a list of elements, so it can use nothing from this module.
 
 function findSmallTargets(controls) {
-  return controls.flatMap((control) => {
-    const { width, height } = control.getBoundingClientRect();
-    const name = (control.ariaLabel ?? control.textContent).slice(0, 40);
-    return Math.min(width, height) < 47.5 ? `Target of ${width}×${height}: ${name}` : [];
-  });
+  // A virtualized list can unmount a row after the locator has matched it.
+  return controls
+    .filter((control) => control.isConnected)
+    .flatMap((control) => {
+      const { width, height } = control.getBoundingClientRect();
+      const name = (control.ariaLabel ?? control.textContent).slice(0, 40);
+      return Math.min(width, height) < 47.5 ? `Target of ${width}×${height}: ${name}` : [];
+    });
 }
 
 function findClippedTexts(texts) {

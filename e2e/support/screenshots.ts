@@ -58,10 +58,14 @@ async function saveScreenshot(page, fileName) {
 
 /** Grows the viewport to the content, so lists render their rows, and short-screen layouts end. */
 async function saveFullScreenshot(page, fileName) {
-  const { width, height } = page.viewportSize();
-  const hiddenHeight = await page.evaluate(measureHiddenHeight);
-  if (hiddenHeight === 0) return;
-  await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, MAX_FULL_HEIGHT) });
+  if ((await page.evaluate(measureHiddenHeight)) === 0) return;
+  // The second pass makes room for artwork that the taller viewport brings back.
+  for (let passIndex = 0; passIndex < 2; passIndex += 1) {
+    const { width, height } = page.viewportSize();
+    const hiddenHeight = await page.evaluate(measureHiddenHeight);
+    await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, MAX_FULL_HEIGHT) });
+    await page.waitForTimeout(SETTLE_DELAY_MS / 2);
+  }
   await saveScreenshot(page, `full/${fileName}`);
 }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useToday } from '@/hooks/useClock';
 import { useLayout } from '@/hooks/useLayout';
 import { formatDate } from '@/i18n/format';
+import { spacing } from '@/theme';
 import { addDays } from '@/utils/dates';
 import { capitalizeText } from '@/utils/text';
 
@@ -39,7 +40,7 @@ export function DateStepper({
   ) : null;
 
   return (
-    <View>
+    <View style={isLargeText && { marginTop: spacing.md }}>
       <PeriodHeader
         previous={{
           label: previousLabel ?? t('liturgy.readings.previousDay'),

@@ -40,3 +40,7 @@ test('hyphenation changes no other character', () => {
 
   expect(showHyphens(text).replaceAll('·', '')).toBe(text);
 });
+
+test('a question mark counts towards the length of its word', () => {
+  expect(showHyphens('człowiekiem?', { variant: 'scripture' })).toBe('człowie·kiem?');
+});

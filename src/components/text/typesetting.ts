@@ -15,6 +15,8 @@ const FULL_WIDTH_VARIANTS: TextVariant[] = [
 ];
 const UNBREAKABLE_RUN = /[^ \n]+/g;
 const WORD = /[a-ząćęłńóśźż]+/gi;
+// A comma or a full stop is narrow enough to ignore.
+const TRAILING_PUNCTUATION = /[?”)]\W*$/;
 // A reader would take the hyphen for a part of the address.
 const EMAIL_OR_URL = /@|\w\.\w/;
 
@@ -54,6 +56,7 @@ export function typesetText(text: string, { variant, scale, screenWidth }: Types
   return insertNonBreakingSpaces(text).replace(UNBREAKABLE_RUN, (run) => {
     if (run.length < lineLength || EMAIL_OR_URL.test(run)) return run;
     const breakableRun = run.length > lineLength ? run.replaceAll('\u00a0', ' ') : run;
-    return breakableRun.replace(WORD, (word) => hyphenateWord(word, lineLength));
+    const maxLength = TRAILING_PUNCTUATION.test(run) ? lineLength - 1 : lineLength;
+    return breakableRun.replace(WORD, (word) => hyphenateWord(word, maxLength));
   });
 }

@@ -12,6 +12,7 @@ import {
 } from '@/components';
 import { getHeroColor, ParishHero } from '@/features/faithful/parishes';
 import { useToday } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
 import { useRouteDate } from '@/hooks/useRouteDate';
 import { spacing } from '@/theme';
 import type { ClergyScreenProps } from '@/types/routes/clergy';
@@ -28,6 +29,7 @@ const TABS = ['announcements', 'intentions', 'hours'] as const;
 export function ParishEditorScreen({ navigation, route }: ClergyScreenProps<'ParishEditor'>) {
   const { t } = useTranslation();
   const { parishId } = route.params;
+  const { isLargeText } = useLayout();
   const today = useToday();
   const routeDate = useRouteDate(route.params.date);
   const feastCount = useUnconfirmedFeastCount(parishId);
@@ -62,6 +64,7 @@ export function ParishEditorScreen({ navigation, route }: ClergyScreenProps<'Par
           header={<ScreenHeader />}
         />
       }
+      overlap={isLargeText ? -spacing.sm : undefined}
       statusBarColor={getHeroColor(parishId)}
       onRefresh={query.refetch}
     >

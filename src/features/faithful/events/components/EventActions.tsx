@@ -2,13 +2,18 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { LabeledButton, openDirections, showErrorToast, showToast } from '@/components';
+import { useNow } from '@/hooks/useClock';
 import type { DiocesanEvent } from '@/services/api/generated';
 import { useDeviceServices } from '@/services/device/DeviceServicesContext';
+import { toEpochMilliseconds } from '@/utils/warsawTime';
+
+import { getEventStatus } from '../eventDates';
 
 export function EventActions({ event }: { event: DiocesanEvent }) {
   const { t } = useTranslation();
   const { calendar } = useDeviceServices();
   const { lat, lng, place } = event;
+  const hasEnded = getEventStatus(event, toEpochMilliseconds(useNow())) === 'ended';
   const calendarMutation = useMutation({
     mutationFn: () =>
       calendar.addEvent({
@@ -28,6 +33,7 @@ export function EventActions({ event }: { event: DiocesanEvent }) {
   return (
     <>
       <LabeledButton
+        variant={hasEnded ? 'outlined' : 'gold'}
         icon="calendar-plus"
         label={t('news.events.addToCalendar')}
         isLoading={calendarMutation.isPending}

@@ -94,6 +94,7 @@ export function ResultsHeader(props: ResultsHeaderProps) {
           title={t('parishes.findMass.notDownloaded', {
             dates: missingDates.map((date) => formatDate(date, 'dayMonth')).join(', '),
           })}
+          message={t('common.noConnection.shortMessage')}
         />
       )}
       <FeastBanners feasts={feasts} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -28,9 +28,12 @@ const KEYBOARD_CLEARANCE = 160;
 export function LectioPager({
   bundle,
   initialStep,
+  banner,
 }: {
   bundle: DayBundle;
   initialStep: LectioStep;
+  /** Shown on the first step only. */
+  banner?: ReactNode;
 }) {
   const { t } = useTranslation();
   const { goBack, navigate } = useNavigation();
@@ -77,6 +80,7 @@ export function LectioPager({
             date={bundle.day.date}
             onDateChange={(date) => navigate('Lectio', { date })}
           />
+          {stepIndex === 0 && banner}
           <StepContent step={step} bundle={bundle} />
         </KeyboardAwareScrollView>
         <StepFooter

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenHeader, ScreenScroll } from '@/components';
+import { CachedBanner, Screen, ScreenHeader, ScreenScroll } from '@/components';
 import { DayFallback, useDayBundleQuery } from '@/features/faithful/day-bundles';
 import { useRouteDate } from '@/hooks/useRouteDate';
 import { useWakeLock } from '@/hooks/useWakeLock';
@@ -13,7 +13,14 @@ export function LectioScreen({ route }: RootScreenProps<'Lectio'>) {
   const bundleQuery = useDayBundleQuery(useRouteDate(route.params?.date));
   const initialStep = route.params?.step === 'resolution' ? 'resolution' : 'reading';
   useWakeLock();
-  if (bundleQuery.data) return <LectioPager bundle={bundleQuery.data} initialStep={initialStep} />;
+  if (bundleQuery.data)
+    return (
+      <LectioPager
+        bundle={bundleQuery.data}
+        initialStep={initialStep}
+        banner={<CachedBanner query={bundleQuery} />}
+      />
+    );
 
   return (
     <Screen>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, ListGroup, ListRow } from '@/components';
 import { useNow } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
 import { formatDateRange } from '@/i18n/format';
 import { spacing } from '@/theme';
 
@@ -15,11 +16,13 @@ const ICONS = { confession: 'hands-praying', adoration: 'monstrance' } as const;
 
 function DevotionDay({ group, today }: { group: DayGroup; today: string }) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
 
   return (
     <View style={styles.day}>
       <AppText variant="bodySmall" color="textSecondary">
-        {`${formatWeekdayRange(group, today)}, ${formatDateRange(group)}`}
+        {/* Wrapped as "sobota, 11–16", the dates would read as hours. */}
+        {[formatWeekdayRange(group, today), formatDateRange(group)].join(isCompact ? '\n' : ', ')}
       </AppText>
       {group.occurrences.map((item, index) => (
         <AppText key={index} variant="label">

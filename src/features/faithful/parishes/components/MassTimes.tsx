@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Icon, StatusLabel } from '@/components';
+import { useLayout } from '@/hooks/useLayout';
 import { formatTime } from '@/i18n/format';
 import type { MassOccurrence } from '@/services/api/generated';
 import { createStyles, radius, spacing } from '@/theme';
@@ -69,6 +70,7 @@ interface MassTimesProps {
 export function MassTimes({ masses, now, isFeast, highlightedMass }: MassTimesProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const nextMass = masses.find((mass) => isUpcoming(mass, now));
   const minuteCount = nextMass && getCountdownMinutes(nextMass, now);
   const isConfirmed = masses.every((mass) => mass.isConfirmed);
@@ -89,7 +91,9 @@ export function MassTimes({ masses, now, isFeast, highlightedMass }: MassTimesPr
             <TimeChip
               key={mass.time + mass.kind}
               label={
-                isSoon ? `${time} · ${t('parishes.schedule.countdown', { minuteCount })}` : time
+                isSoon
+                  ? `${time}${isLargeText ? '\n' : ' · '}${t('parishes.schedule.countdown', { minuteCount })}`
+                  : time
               }
               isHighlighted={isSoon || mass === highlightedMass}
               isPast={!isUpcoming(mass, now)}

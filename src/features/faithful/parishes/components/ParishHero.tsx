@@ -74,7 +74,7 @@ function HeroPicture({ parish }: { parish: Parish }) {
 
 interface ParishHeroProps {
   parish: Parish;
-  /** Hidden at large text, where the screen shows it below its section. */
+  /** Large text shows only the town, because parish names repeat. */
   subtitle: string;
   /** Floats over the picture. */
   header: ReactNode;
@@ -96,11 +96,9 @@ export function ParishHero({ parish, subtitle, header }: ParishHeroProps) {
         >
           {parish.name}
         </AppText>
-        {!isLargeText && (
-          <AppText variant="bodySmall" color="onBrandSecondary">
-            {subtitle}
-          </AppText>
-        )}
+        <AppText variant="bodySmall" color="onBrandSecondary">
+          {isLargeText ? parish.town : subtitle}
+        </AppText>
       </View>
     </View>
   );

@@ -22,7 +22,10 @@ export function TopicSwitch({ topic, ...rowProps }: TopicSwitchProps) {
   const mutation = useMutation({
     scope: SUBSCRIPTION_SCOPE,
     mutationFn: async (isEnabled: boolean) => {
-      if (isEnabled && !(await requestPermission())) return;
+      if (isEnabled && !(await requestPermission())) {
+        showErrorToast(t('settings.notifications.refused'));
+        return;
+      }
       await setTopicEnabled(notifications, topic, isEnabled);
     },
     onError: () => showErrorToast(t('settings.notifications.failed')),
